@@ -1,10 +1,10 @@
+import { sumBy } from '@/domain/collections/collections';
 import { buildDebtSchedule, type LboYear } from '@/domain/lbo/model/debtSchedule';
 import { calculateExit, type Exit } from '@/domain/lbo/model/exit';
 import { projectOperations } from '@/domain/lbo/model/operatingProjection';
 import { calculateReturns, type Returns } from '@/domain/lbo/model/returns';
 import { calculateSourcesAndUses, type SourcesAndUses } from '@/domain/lbo/model/sourcesAndUses';
 import { calculateValueBridge, type ValueBridge } from '@/domain/lbo/model/valueBridge';
-import { sumValues } from '@/domain/numbers/sumValues';
 
 import type { LboAssumptions } from './lboAssumptions';
 
@@ -25,7 +25,7 @@ export function calculateLbo(assumptions: LboAssumptions): LboResult {
   const sourcesAndUses = calculateSourcesAndUses(assumptions);
   const operatingYears = projectOperations(assumptions);
   const years = buildDebtSchedule(assumptions, operatingYears);
-  const cumulativeFreeCashFlow = sumValues(years.map((year) => year.freeCashFlow));
+  const cumulativeFreeCashFlow = sumBy(years, (year) => year.freeCashFlow);
   const exit = calculateExit(years, assumptions.exitMultiple);
   const returns = calculateReturns(sourcesAndUses.entryEquity, years, exit.exitEquity);
   const valueBridge = calculateValueBridge(assumptions, sourcesAndUses, exit);

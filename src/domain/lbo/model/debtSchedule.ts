@@ -1,5 +1,5 @@
+import { sumBy } from '@/domain/collections/collections';
 import type { LboAssumptions, Tranche } from '@/domain/lbo/lboAssumptions';
-import { sumValues } from '@/domain/numbers/sumValues';
 
 import { calculateCashFlow, type CashFlow } from './cashFlow';
 import type { OperatingYear } from './operatingProjection';
@@ -45,13 +45,13 @@ function calculateYear(
 ): LboYear {
   const accruals = accrueTranches(assumptions, operatingYear.year, previousYear);
   const interest = {
-    cashInterest: sumValues(accruals.map((accrual) => accrual.cashInterest)),
-    pikInterest: sumValues(accruals.map((accrual) => accrual.pikInterest)),
+    cashInterest: sumBy(accruals, (accrual) => accrual.cashInterest),
+    pikInterest: sumBy(accruals, (accrual) => accrual.pikInterest),
   };
   const cashFlow = calculateCashFlow(operatingYear, interest, assumptions.taxRate);
 
   const availableCash = (previousYear?.endingCash ?? 0) + cashFlow.freeCashFlow;
-  const amountOwed = sumValues(accruals.map(getAmountOwed));
+  const amountOwed = sumBy(accruals, getAmountOwed);
   const debtRepayment =
     assumptions.cashPolicy === 'sweep' ? Math.min(Math.max(0, availableCash), amountOwed) : 0;
   const tranches = allocateRepayment(accruals, debtRepayment);
@@ -61,8 +61,8 @@ function calculateYear(
     ...cashFlow,
     tranches,
     debtRepayment,
-    dividend: sumValues(tranches.map((tranche) => tranche.issuance)),
-    endingDebt: sumValues(tranches.map((tranche) => tranche.endingBalance)),
+    dividend: sumBy(tranches, (tranche) => tranche.issuance),
+    endingDebt: sumBy(tranches, (tranche) => tranche.endingBalance),
     endingCash: availableCash - debtRepayment,
   };
 }

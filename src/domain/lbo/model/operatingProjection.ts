@@ -1,5 +1,7 @@
 import type { AnnualCost, LboAssumptions } from '@/domain/lbo/lboAssumptions';
 
+import { calculateGrowthFactor } from './compounding';
+
 /** The lines of one year that do not depend on the financing. */
 export interface OperatingYear {
   /** 1 for the first year after closing. */
@@ -42,7 +44,7 @@ function projectYear(assumptions: LboAssumptions, year: number): OperatingYear {
 function calculateRevenue({ entryRevenue, revenueGrowth }: LboAssumptions, year: number): number {
   return 'amount' in revenueGrowth
     ? entryRevenue + revenueGrowth.amount * year
-    : entryRevenue * (1 + revenueGrowth.rate) ** year;
+    : entryRevenue * calculateGrowthFactor(revenueGrowth.rate, year);
 }
 
 function calculateCost(cost: AnnualCost, revenue: number): number {

@@ -1,5 +1,6 @@
 import { sumValues } from '@/domain/numbers/sumValues';
 
+import { calculateGrowthFactor } from './compounding';
 import type { LboYear } from './debtSchedule';
 
 const TOTAL_LOSS_IRR = -1;
@@ -48,6 +49,7 @@ function solveIrr(cashFlows: readonly number[], maxRate: number): number {
   return lowerRate;
 }
 
-function calculateNpv(cashFlows: readonly number[], rate: number): number {
-  return sumValues(cashFlows.map((cashFlow, year) => cashFlow / (1 + rate) ** year));
+/** Discounts `cashFlows`, which are indexed by year, to year 0. */
+export function calculateNpv(cashFlows: readonly number[], rate: number): number {
+  return sumValues(cashFlows.map((cashFlow, year) => cashFlow / calculateGrowthFactor(rate, year)));
 }

@@ -1,5 +1,5 @@
+import { sumBy } from '@/domain/collections/collections';
 import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
-import { sumValues } from '@/domain/numbers/sumValues';
 
 export interface SourcesAndUses {
   entryEbitda: number;
@@ -21,7 +21,7 @@ export function calculateSourcesAndUses(assumptions: LboAssumptions): SourcesAnd
   const enterpriseValue = entryEbitda * entryMultiple;
   const totalUses = enterpriseValue + fees;
 
-  const debt = sumValues(tranches.map((tranche) => tranche.amount));
+  const debt = sumBy(tranches, (tranche) => tranche.amount);
   const entryEquity = totalUses - debt;
   const sponsorEquity = entryEquity - rolloverEquity;
 
