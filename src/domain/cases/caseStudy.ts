@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+const textSchema = z.string().min(1);
+
+/** Plain text items whose only markup is `**bold**`. */
+const itemListSchema = z.array(textSchema).min(1);
+
+/** Amounts are in millions and `irr` is a fraction. */
+const answerKeySchema = z.object({
+  sponsorEquity: z.number(),
+  yearOneFreeCashFlow: z.number(),
+  exitNetDebt: z.number(),
+  moic: z.number(),
+  irr: z.number(),
+});
+
+export const caseMetadataSchema = z.object({
+  id: z.string().regex(/^case(-[a-z0-9]+)+$/),
+  title: textSchema,
+  industry: textSchema,
+  summary: textSchema,
+  free: z.boolean(),
+});
+
+const baseCaseSchema = caseMetadataSchema.extend({
+  timeLimitSec: z.number().int().positive(),
+  /** Markdown. */
+  scenario: textSchema,
+  deliverables: itemListSchema,
+  strongAnswer: itemListSchema,
+  mistakes: itemListSchema,
+});
+
+export const caseStudySchema = z.discriminatedUnion('format', [
+  baseCaseSchema.extend({
+    format: z.enum(['threeStatement', 'simple']),
+    answerKey: answerKeySchema,
+    /** Markdown tables of the solution's projected statements. */
+    statements: textSchema,
+  }),
+  baseCaseSchema.extend({ format: z.literal('memo') }),
+]);
+
+export type CaseStudy = z.infer<typeof caseStudySchema>;
+export type AnswerKey = z.infer<typeof answerKeySchema>;
