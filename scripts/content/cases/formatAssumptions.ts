@@ -1,0 +1,50 @@
+import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { formatMoney, formatMultiple, formatPercent } from '@/domain/numbers/formatNumber';
+
+import { mergePlaceholders, type Placeholders } from './fillPlaceholders';
+
+const BASIS_POINTS_PER_UNIT = 10_000;
+
+type Driver = LboAssumptions['revenueGrowth' | 'capex' | 'workingCapitalIncrease'];
+
+/** Returns the placeholders for inputs of the model. */
+export function formatAssumptions(assumptions: LboAssumptions): Placeholders {
+  const { holdYears, entryMargin, exitMargin, tranches, dividendRecap } = assumptions;
+  const marginStep = (exitMargin - entryMargin) / holdYears;
+
+  return {
+    holdYears: String(holdYears),
+    revenueGrowth: formatDriver(assumptions.revenueGrowth),
+    entryMargin: formatPercent(entryMargin),
+    exitMargin: formatPercent(exitMargin),
+    marginStep: `${Math.round(marginStep * BASIS_POINTS_PER_UNIT)} basis points`,
+    entryMultiple: formatMultiple(assumptions.entryMultiple),
+    exitMultiple: formatMultiple(assumptions.exitMultiple),
+    fees: formatMoney(assumptions.fees),
+    rolloverEquity: formatMoney(assumptions.rolloverEquity),
+    capex: formatDriver(assumptions.capex),
+    ...mergePlaceholders(
+      tranches.map(({ amount }, index) => ({
+        [`tranche${index + 1}.amount`]: formatMoney(amount),
+      })),
+    ),
+    ...(dividendRecap && {
+      'recap.year': String(dividendRecap.year),
+      'recap.amount': formatMoney(dividendRecap.amount),
+      'recap.rate': formatPercent(dividendRecap.cashInterestRate),
+    }),
+  };
+}
+
+/** Formats `driver` with the base that it applies to, such as "3% of revenue". */
+export function describeDriver(driver: Driver): string {
+  if ('revenueRatio' in driver) return `${formatDriver(driver)} of revenue`;
+  if ('revenueChangeRatio' in driver) return `${formatDriver(driver)} of revenue change`;
+  return `${formatDriver(driver)} a year`;
+}
+
+function formatDriver(driver: Driver): string {
+  if ('amount' in driver) return formatMoney(driver.amount);
+  if ('rate' in driver) return formatPercent(driver.rate);
+  return formatPercent('revenueRatio' in driver ? driver.revenueRatio : driver.revenueChangeRatio);
+}
