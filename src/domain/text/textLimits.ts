@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { formatInteger } from './formatCount';
+
+export const MAX_NAME_LENGTH = 80;
+export const MAX_LINE_LENGTH = 300;
+export const MAX_NOTE_LENGTH = 5000;
+/** Sync concatenates notes that two devices wrote, so a stored note can exceed the typed limit. */
+export const MAX_MERGED_NOTE_LENGTH = 20_000;
+
+function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use ${formatInteger(maxLength)} characters or fewer.`);
+}
+
+/** A required name of 1 to 80 characters after trimming. */
+export function createNameSchema(emptyMessage: string): z.ZodString {
+  return createTextSchema(MAX_NAME_LENGTH).min(1, emptyMessage);
+}
+
+/** An optional single line of text, such as a role or a location. */
+export const lineSchema = createTextSchema(MAX_LINE_LENGTH);
+
+/** A note as stored. The note field enforces the lower limit of `getNoteLimit` while typing. */
+export const noteSchema = z.string().max(MAX_MERGED_NOTE_LENGTH);
+
+/** Returns the length limit for editing `storedText`, so that a merged note stays editable. */
+export function getNoteLimit(storedText: string): number {
+  return storedText.length > MAX_NOTE_LENGTH ? MAX_MERGED_NOTE_LENGTH : MAX_NOTE_LENGTH;
+}
