@@ -1,0 +1,42 @@
+import { eq, type SQL } from 'drizzle-orm';
+
+import { type InterviewEvent, type InterviewEventValues } from '@/domain/events/interviewEvent';
+
+import { type ReadContext, type WriteContext } from '../Database';
+import { deleteRecords, findRecord, listRecords, saveRecords, updateRecords } from '../records';
+import { interviewEventTable as table } from '../schema/pipelineTables';
+
+/** Lists the events of one pipeline entry, the earliest first. */
+export function listEntryEvents(context: ReadContext, entryId: string): Promise<InterviewEvent[]> {
+  return listRecords(context, table, {
+    where: eq(table.pipelineEntryId, entryId),
+    orderBy: [table.startsAt],
+  });
+}
+
+export function findEvent(context: ReadContext, id: string): Promise<InterviewEvent | null> {
+  return findRecord(context, table, id);
+}
+
+export async function saveEvent(
+  context: WriteContext,
+  { id = context.createId(), ...values }: InterviewEventValues & { id?: string },
+): Promise<void> {
+  const debrief = (await findEvent(context, id))?.debrief ?? '';
+  await saveRecords(context, table, [{ ...values, id, debrief }]);
+}
+
+export function saveDebrief(
+  context: WriteContext,
+  { id, debrief }: Pick<InterviewEvent, 'id' | 'debrief'>,
+): Promise<void> {
+  return updateRecords(context, table, eq(table.id, id), { debrief });
+}
+
+export function deleteEventsWhere(context: WriteContext, where: SQL): Promise<void> {
+  return deleteRecords(context, table, where, { location: '', contactIds: [], debrief: '' });
+}
+
+export function deleteEvent(context: WriteContext, id: string): Promise<void> {
+  return deleteEventsWhere(context, eq(table.id, id));
+}

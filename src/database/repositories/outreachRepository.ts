@@ -1,0 +1,55 @@
+import { desc, eq, type SQL } from 'drizzle-orm';
+
+import { type Outreach, type OutreachValues } from '@/domain/contacts/outreach';
+
+import { type ReadContext, type WriteContext } from '../Database';
+import {
+  deleteRecords,
+  findRecord,
+  getFieldColumns,
+  isLive,
+  listRecords,
+  saveRecords,
+} from '../records';
+import { contactTable, outreachTable as table } from '../schema/contactTables';
+
+export const LATEST_OUTREACH_FIRST = [desc(table.date), desc(table.updatedAt)];
+
+/**
+ * Lists outreach, the latest first. Outreach under a deleted contact is left out. `where` may also
+ * refer to the contact's columns.
+ */
+export async function listOutreach({ orm }: ReadContext, where?: SQL): Promise<Outreach[]> {
+  return orm
+    .select(getFieldColumns(table))
+    .from(table)
+    .innerJoin(contactTable, isLive(contactTable, eq(contactTable.id, table.contactId)))
+    .where(isLive(table, where))
+    .orderBy(...LATEST_OUTREACH_FIRST);
+}
+
+export function listContactOutreach(context: ReadContext, contactId: string): Promise<Outreach[]> {
+  return listRecords(context, table, {
+    where: eq(table.contactId, contactId),
+    orderBy: LATEST_OUTREACH_FIRST,
+  });
+}
+
+export function findOutreach(context: ReadContext, id: string): Promise<Outreach | null> {
+  return findRecord(context, table, id);
+}
+
+export async function saveOutreach(
+  context: WriteContext,
+  { id = context.createId(), ...values }: OutreachValues & { id?: string },
+): Promise<void> {
+  await saveRecords(context, table, [{ ...values, id }]);
+}
+
+export function deleteOutreachWhere(context: WriteContext, where: SQL): Promise<void> {
+  return deleteRecords(context, table, where, { summary: '', followUpAt: null });
+}
+
+export function deleteOutreach(context: WriteContext, id: string): Promise<void> {
+  return deleteOutreachWhere(context, eq(table.id, id));
+}

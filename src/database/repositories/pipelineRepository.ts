@@ -1,0 +1,106 @@
+import { and, eq, ne } from 'drizzle-orm';
+
+import {
+  addToEntry,
+  getFirmEntryId,
+  type PipelineEntry,
+  type PipelineEntryValues,
+} from '@/domain/pipeline/pipelineEntry';
+import { type EntryMove } from '@/domain/pipeline/pipelineRows';
+import { getPositionAtIndex, POSITION_STEP } from '@/domain/pipeline/position';
+
+import { type ReadContext, type WriteContext } from '../Database';
+import {
+  deleteRecords,
+  findRecord,
+  isLive,
+  listRecords,
+  saveRecords,
+  updateRecords,
+} from '../records';
+import { deleteEventsWhere } from './eventRepository';
+import { contactTable, outreachTable } from '../schema/contactTables';
+import { interviewEventTable, pipelineEntryTable as table } from '../schema/pipelineTables';
+
+/** Two devices can assign the same position, so the id breaks ties. */
+export const ENTRY_ORDER = [table.position, table.id];
+
+export function listPipelineEntries(context: ReadContext): Promise<PipelineEntry[]> {
+  return listRecords(context, table, { orderBy: ENTRY_ORDER });
+}
+
+export function findPipelineEntry(context: ReadContext, id: string): Promise<PipelineEntry | null> {
+  return findRecord(context, table, id);
+}
+
+/** Returns a free position for `move`. Other entries are renumbered only if no gap remains. */
+async function allocatePosition(context: WriteContext, move: EntryMove): Promise<number> {
+  const siblings = await context.orm
+    .select({ id: table.id, position: table.position })
+    .from(table)
+    .where(isLive(table, and(eq(table.stage, move.stage), ne(table.id, move.entryId))))
+    .orderBy(...ENTRY_ORDER);
+  const positions = siblings.map((sibling) => sibling.position);
+  const position = getPositionAtIndex(positions, Math.min(move.index, siblings.length));
+  if (position !== null) return position;
+
+  for (const [index, { id }] of siblings.entries()) {
+    await updateRecords(context, table, eq(table.id, id), { position: index * POSITION_STEP });
+  }
+  return allocatePosition(context, move);
+}
+
+/**
+ * Adds an entry at the top of its stage and returns its id. For a directory firm that already has
+ * an entry, it adds `values` to that entry instead.
+ */
+export async function addPipelineEntry(
+  context: WriteContext,
+  values: PipelineEntryValues,
+): Promise<string> {
+  const id = values.firmId === null ? context.createId() : getFirmEntryId(values.firmId);
+  const storedEntry = await findPipelineEntry(context, id);
+  await savePipelineEntry(
+    context,
+    storedEntry ? addToEntry(storedEntry, values) : { ...values, id },
+  );
+  return id;
+}
+
+/** Saves an entry's fields. A change of stage moves the entry to the top of the new stage. */
+export async function savePipelineEntry(
+  context: WriteContext,
+  entry: PipelineEntryValues & { id: string },
+): Promise<void> {
+  const storedEntry = await findPipelineEntry(context, entry.id);
+  const position =
+    storedEntry?.stage === entry.stage
+      ? storedEntry.position
+      : await allocatePosition(context, { entryId: entry.id, stage: entry.stage, index: 0 });
+  await saveRecords(context, table, [{ ...entry, position }]);
+
+  if (storedEntry && storedEntry.firmName !== entry.firmName) {
+    const isLinked = eq(contactTable.pipelineEntryId, entry.id);
+    await updateRecords(context, contactTable, isLinked, { company: entry.firmName });
+  }
+}
+
+export async function movePipelineEntry(context: WriteContext, move: EntryMove): Promise<void> {
+  const position = await allocatePosition(context, move);
+  await updateRecords(context, table, eq(table.id, move.entryId), { stage: move.stage, position });
+}
+
+/** Deletes an entry with its events, and unlinks its contacts and outreach. */
+export async function deletePipelineEntry(context: WriteContext, id: string): Promise<void> {
+  const unlinked = { pipelineEntryId: null };
+  await updateRecords(context, contactTable, eq(contactTable.pipelineEntryId, id), unlinked);
+  await updateRecords(context, outreachTable, eq(outreachTable.pipelineEntryId, id), unlinked);
+  await deleteEventsWhere(context, eq(interviewEventTable.pipelineEntryId, id));
+  await deleteRecords(context, table, eq(table.id, id), {
+    firmName: '',
+    stage: 'target',
+    headhunterId: null,
+    notes: '',
+    followUpAt: null,
+  });
+}
