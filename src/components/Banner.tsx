@@ -1,0 +1,59 @@
+import { type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useColors } from '@/contexts/ThemeContext';
+import { type Tone } from '@/theme/colors';
+import { radius, spacing } from '@/theme/spacing';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { type LabeledAction, TextButton } from './TextButton';
+
+export interface BannerProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: LabeledAction;
+  secondaryAction?: LabeledAction;
+}
+
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: BannerProps): ReactElement {
+  const backgroundColor = useColors().tones[tone].tint;
+  return (
+    <Row isWrapping aria-live="polite" style={[styles.banner, { backgroundColor }]}>
+      <Icon name={icon} color={tone} />
+      <Column isFlexible style={styles.text}>
+        <AppText variant="smallStrong" color={tone}>
+          {title}
+        </AppText>
+        {message !== undefined && <AppText variant="caption">{message}</AppText>}
+      </Column>
+      {action && (
+        <Row>
+          {secondaryAction && <TextButton {...secondaryAction} color={tone} />}
+          <TextButton {...action} color={tone} />
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.button,
+  },
+  // The actions wrap below the text rather than squeezing it.
+  text: { minWidth: 150, paddingVertical: spacing.md },
+});

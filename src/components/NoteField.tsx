@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+
+import { formatInteger } from '@/domain/text/formatCount';
+import { getNoteLimit } from '@/domain/text/textLimits';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+const COUNTER_THRESHOLD = 0.9;
+
+interface NoteFieldProps extends Pick<
+  TextFieldProps,
+  'label' | 'placeholder' | 'error' | 'autoFocus'
+> {
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+/** A multiline field with a counter near its limit. An edit over the limit is refused, never cut. */
+export function NoteField({
+  value,
+  onChangeText,
+  error,
+  ...fieldProps
+}: NoteFieldProps): ReactElement {
+  const [limitError, setLimitError] = useState<string>();
+  const limit = getNoteLimit(value);
+  const isNearLimit = value.length >= limit * COUNTER_THRESHOLD;
+
+  function handleChangeText(text: string): void {
+    if (text.length > limit) {
+      setLimitError(
+        `That would make this note ${formatInteger(text.length)} characters, so it wasn't added. The limit is ${formatInteger(limit)}.`,
+      );
+      return;
+    }
+    setLimitError(undefined);
+    onChangeText(text);
+  }
+
+  return (
+    <TextField
+      {...fieldProps}
+      multiline
+      value={value}
+      onChangeText={handleChangeText}
+      error={limitError ?? error}
+      hint={isNearLimit ? `${formatInteger(value.length)} of ${formatInteger(limit)}` : undefined}
+    />
+  );
+}
