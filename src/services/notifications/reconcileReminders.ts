@@ -1,0 +1,31 @@
+import { type Database } from '@/database/Database';
+import { listAgendaItems } from '@/database/repositories/agendaRepository';
+import { getDeviceSettings } from '@/database/repositories/settingsRepository';
+import { toCalendarDay } from '@/domain/dates/calendarDay';
+import { planReminders } from '@/domain/reminders/planReminders';
+
+import { type Notifications } from './Notifications';
+
+/** Makes the scheduled notifications match the database. Nothing else schedules or cancels one. */
+export async function reconcileReminders(
+  database: Database,
+  notifications: Notifications,
+  now: number,
+): Promise<void> {
+  const { notificationsOn, discreetReminders } = await database.read(getDeviceSettings);
+  const isEnabled = notificationsOn && (await notifications.getPermission()) === 'granted';
+  const items = isEnabled
+    ? await database.read((context) => listAgendaItems(context, toCalendarDay(now)))
+    : [];
+
+  const { idsToCancel, remindersToSchedule } = planReminders({
+    items,
+    scheduledReminders: await notifications.getScheduledReminders(),
+    isDiscreet: discreetReminders,
+    now,
+  });
+  await Promise.all(idsToCancel.map((id) => notifications.cancelReminder(id)));
+  await Promise.all(
+    remindersToSchedule.map((reminder) => notifications.scheduleReminder(reminder)),
+  );
+}
