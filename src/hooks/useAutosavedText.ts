@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { type Mutation } from './useDatabaseMutation';
+import { useLifecycleEvent } from './useLifecycleEvent';
+
+const SAVE_DELAY_MS = 500;
+
+interface AutosavedText {
+  value: string;
+  onChangeText: (text: string) => void;
+  error: string | undefined;
+}
+
+/**
+ * Edits `storedText` and saves it during typing, on unmount and when the app leaves the foreground.
+ * Give the component a `key` if the record that it edits can change.
+ */
+export function useAutosavedText(storedText: string, saveText: Mutation<string>): AutosavedText {
+  const [draft, setDraft] = useState<string | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const unsavedTextRef = useRef<string | null>(null);
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  async function flushDraft(): Promise<void> {
+    clearTimeout(timerRef.current);
+    timerRef.current = undefined;
+    const text = unsavedTextRef.current;
+    if (text === null) return;
+    const { isSaved } = await saveText(text);
+    if (isSaved && unsavedTextRef.current === text) unsavedTextRef.current = null;
+    setHasFailed(!isSaved);
+  }
+
+  const handleUnmount = useEffectEvent(flushDraft);
+  useEffect(() => () => void handleUnmount(), []);
+  useLifecycleEvent('background', flushDraft);
+
+  return {
+    value: draft ?? storedText,
+    error: hasFailed ? "This isn't saved yet. Copy it before you leave this screen." : undefined,
+    onChangeText(text) {
+      setDraft(text);
+      unsavedTextRef.current = text;
+      timerRef.current ??= setTimeout(flushDraft, SAVE_DELAY_MS);
+    },
+  };
+}

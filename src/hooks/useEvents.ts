@@ -1,0 +1,39 @@
+import {
+  deleteEvent,
+  findEvent,
+  listEntryEvents,
+  saveDebrief,
+  saveEvent,
+} from '@/database/repositories/eventRepository';
+import { type InterviewEvent, type InterviewEventValues } from '@/domain/events/interviewEvent';
+
+import { type Mutation, useDatabaseMutation } from './useDatabaseMutation';
+import { useDatabaseQuery, useDatabaseSnapshot } from './useDatabaseQuery';
+
+export function useEntryEvents(entryId: string): InterviewEvent[] | undefined {
+  return useDatabaseQuery(['entryEvents', entryId], ['events'], (context) =>
+    listEntryEvents(context, entryId),
+  );
+}
+
+export function useInterviewEvent(id: string): InterviewEvent | null | undefined {
+  return useDatabaseQuery(['event', id], ['events'], (context) => findEvent(context, id));
+}
+
+export function useEventSnapshot(id: string): InterviewEvent | null | undefined {
+  return useDatabaseSnapshot((context) => findEvent(context, id));
+}
+
+export function useSaveEvent(): Mutation<InterviewEventValues & { id?: string }> {
+  return useDatabaseMutation(['events'], saveEvent);
+}
+
+export function useSaveDebrief(id: string): Mutation<string> {
+  return useDatabaseMutation(['events'], (context, debrief) =>
+    saveDebrief(context, { id, debrief }),
+  );
+}
+
+export function useDeleteEvent(): Mutation<string> {
+  return useDatabaseMutation(['events'], deleteEvent);
+}

@@ -1,0 +1,17 @@
+import { getNote, saveNote } from '@/database/repositories/noteRepository';
+import { type NoteSubject } from '@/domain/notes/contentNote';
+
+import { type Mutation, useDatabaseMutation } from './useDatabaseMutation';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+export function useNote(subject: NoteSubject, id: string): string | undefined {
+  return useDatabaseQuery(['note', subject, id], ['notes'], (context) =>
+    getNote(context, subject, id),
+  );
+}
+
+export function useSaveNote(subject: NoteSubject, id: string): Mutation<string> {
+  return useDatabaseMutation(['notes'], (context, notes) =>
+    saveNote(context, { subject, id, notes }),
+  );
+}

@@ -1,0 +1,28 @@
+import {
+  deleteOutreach,
+  findOutreach,
+  listContactOutreach,
+  saveOutreach,
+} from '@/database/repositories/outreachRepository';
+import { type Outreach, type OutreachValues } from '@/domain/contacts/outreach';
+
+import { type Mutation, useDatabaseMutation } from './useDatabaseMutation';
+import { useDatabaseQuery, useDatabaseSnapshot } from './useDatabaseQuery';
+
+export function useContactOutreach(contactId: string): Outreach[] | undefined {
+  return useDatabaseQuery(['contactOutreach', contactId], ['contacts'], (context) =>
+    listContactOutreach(context, contactId),
+  );
+}
+
+export function useOutreachSnapshot(id: string): Outreach | null | undefined {
+  return useDatabaseSnapshot((context) => findOutreach(context, id));
+}
+
+export function useSaveOutreach(): Mutation<OutreachValues & { id?: string }> {
+  return useDatabaseMutation(['contacts'], saveOutreach);
+}
+
+export function useDeleteOutreach(): Mutation<string> {
+  return useDatabaseMutation(['contacts'], deleteOutreach);
+}
