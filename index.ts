@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createServices } from '@/services/createServices';
+
+void preventAutoHideAsync();
+const services = createServices();
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,69 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { useColors } from '@/contexts/ThemeContext';
+import { useDeviceSettings } from '@/hooks/useSettings';
+import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+
+import { linkingConfig } from './linkingConfig';
+import { ReminderTapRouter } from './ReminderTapRouter';
+import { RootStack } from './routes';
+import { contactScreens } from './stacks/contactStack';
+import { firmScreens } from './stacks/firmStack';
+import { flashcardScreens } from './stacks/flashcardStack';
+import { meScreens } from './stacks/meStack';
+import { pipelineScreens } from './stacks/pipelineStack';
+import { TabNavigator } from './TabNavigator';
+
+export function RootNavigator(): ReactElement | null {
+  const { getInitialUrl, subscribe } = useServices().linking;
+  const { background } = useColors();
+  const isOnboarded = useDeviceSettings()?.isOnboarded;
+  const animation = useReducedMotion() ? 'none' : undefined;
+  const [isReady, setIsReady] = useState(false);
+
+  const linking = useMemo(
+    () => ({ ...linkingConfig, getInitialURL: getInitialUrl, subscribe }),
+    [getInitialUrl, subscribe],
+  );
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+
+  function handleReady(): void {
+    hideSplashScreen();
+    setIsReady(true);
+  }
+
+  if (isOnboarded === undefined) return null;
+  return (
+    <NavigationContainer linking={linking} theme={theme} onReady={handleReady}>
+      <RootStack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: styles.card, animation }}
+      >
+        {isOnboarded ? (
+          <>
+            <RootStack.Screen name="Tabs" component={TabNavigator} />
+            {contactScreens}
+            {firmScreens}
+            {flashcardScreens}
+            {meScreens}
+            {pipelineScreens}
+          </>
+        ) : (
+          <RootStack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </RootStack.Navigator>
+      {isReady && isOnboarded && <ReminderTapRouter />}
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

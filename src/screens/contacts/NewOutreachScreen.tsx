@@ -1,0 +1,31 @@
+import { type ReactElement } from 'react';
+
+import { useToday } from '@/contexts/ClockContext';
+import { useContactSnapshot } from '@/hooks/useContacts';
+import { useSaveOutreach } from '@/hooks/useOutreach';
+import { type ScreenProps } from '@/navigation/routes';
+
+import { OutreachForm } from './OutreachForm';
+import { RecordFallback } from '../shared/RecordFallback';
+
+export function NewOutreachScreen({ route }: ScreenProps<'NewOutreach'>): ReactElement {
+  const contact = useContactSnapshot(route.params.contactId);
+  const today = useToday();
+  const saveOutreach = useSaveOutreach();
+  if (!contact) return <RecordFallback name="contact" isLoading={contact === undefined} />;
+
+  return (
+    <OutreachForm
+      title={contact.name}
+      initialValues={{
+        contactId: contact.id,
+        pipelineEntryId: contact.pipelineEntryId,
+        date: today,
+        channel: 'email',
+        summary: '',
+        followUpAt: null,
+      }}
+      onSave={saveOutreach}
+    />
+  );
+}

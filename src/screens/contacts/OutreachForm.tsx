@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { ChipGroup } from '@/components/ChipGroup';
+import { Field } from '@/components/Field';
+import { toOptions } from '@/components/options';
+import { SelectField } from '@/components/SelectField';
+import { useCurrentTime } from '@/contexts/ClockContext';
+import {
+  CHANNEL_LABELS,
+  CHANNELS,
+  createOutreachFormSchema,
+  type OutreachValues,
+} from '@/domain/contacts/outreach';
+import { type CalendarDay, getDayStart, toCalendarDay } from '@/domain/dates/calendarDay';
+import { formatDay } from '@/domain/dates/formatDate';
+import { useDatePicker } from '@/hooks/useDatePicker';
+
+import { FollowUpField } from '../shared/FollowUpField';
+import { FormNoteField } from '../shared/FormNoteField';
+import { FormScreen, type RecordFormProps } from '../shared/FormScreen';
+
+const CHANNEL_OPTIONS = toOptions(CHANNELS, CHANNEL_LABELS);
+
+export function OutreachForm({
+  initialValues,
+  ...screenProps
+}: RecordFormProps<OutreachValues>): ReactElement {
+  const now = useCurrentTime();
+  const pickTime = useDatePicker();
+  const form = useForm<OutreachValues>({
+    defaultValues: initialValues,
+    resolver: zodResolver(createOutreachFormSchema(initialValues, now)),
+  });
+  const { control, setValue } = form;
+
+  async function changeDate(date: CalendarDay): Promise<void> {
+    const time = await pickTime({ title: 'Date', mode: 'date', initialTime: getDayStart(date) });
+    if (time !== null) setValue('date', toCalendarDay(time), { shouldDirty: true });
+  }
+
+  return (
+    <FormScreen form={form} {...screenProps}>
+      <Controller
+        control={control}
+        name="channel"
+        render={({ field }) => (
+          <Field label="Channel">
+            <ChipGroup
+              label="Channel"
+              options={CHANNEL_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </Field>
+        )}
+      />
+      <Controller
+        control={control}
+        name="date"
+        render={({ field }) => (
+          <SelectField
+            label="Date"
+            icon="calendar-outline"
+            value={formatDay(field.value, now)}
+            onPress={() => changeDate(field.value)}
+          />
+        )}
+      />
+      <FormNoteField
+        control={control}
+        name="summary"
+        label="Summary"
+        placeholder="What they said, and what you promised"
+      />
+      <FollowUpField control={control} name="followUpAt" />
+    </FormScreen>
+  );
+}

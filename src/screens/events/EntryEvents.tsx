@@ -1,0 +1,38 @@
+import { type ReactElement } from 'react';
+
+import { EmptyCard } from '@/components/EmptyCard';
+import { ListGroup } from '@/components/ListGroup';
+import { Section } from '@/components/Section';
+import { useEntryEvents } from '@/hooks/useEvents';
+import { useRootNavigation } from '@/navigation/routes';
+
+import { EventRow } from './EventRow';
+
+export function EntryEvents({ entryId }: { entryId: string }): ReactElement | null {
+  const navigation = useRootNavigation();
+  const events = useEntryEvents(entryId);
+  if (!events) return null;
+
+  return (
+    <Section
+      title="Interviews"
+      action={{
+        label: 'Add interview',
+        onPress: () => navigation.navigate('NewEvent', { entryId }),
+      }}
+    >
+      {events.length === 0 ? (
+        <EmptyCard
+          icon="calendar-outline"
+          message="Add a coffee chat, interview, test or offer deadline to get a reminder an hour ahead."
+        />
+      ) : (
+        <ListGroup>
+          {events.map((event) => (
+            <EventRow key={event.id} event={event} />
+          ))}
+        </ListGroup>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+
+import { ChipGroup } from '@/components/ChipGroup';
+import { Field } from '@/components/Field';
+import { toOptions } from '@/components/options';
+import { formatMinutes } from '@/domain/dates/formatDuration';
+import {
+  EVENT_KIND_LABELS,
+  EVENT_KINDS,
+  eventFormSchema,
+  type InterviewEventValues,
+} from '@/domain/events/interviewEvent';
+
+import { AttendeeField } from './AttendeeField';
+import { OverlapBanner } from './OverlapBanner';
+import { DateTimeField } from '../shared/DateTimeField';
+import { FormScreen, type RecordFormProps } from '../shared/FormScreen';
+import { FormTextField } from '../shared/FormTextField';
+import { OptionField } from '../shared/OptionField';
+
+const KIND_OPTIONS = toOptions(EVENT_KINDS, EVENT_KIND_LABELS);
+const DURATION_OPTIONS = [15, 30, 45, 60, 90, 120, 180, 240, 360].map((value) => ({
+  value,
+  label: formatMinutes(value),
+}));
+
+export function EventForm({
+  initialValues,
+  ...screenProps
+}: RecordFormProps<InterviewEventValues & { id?: string }>): ReactElement {
+  const form = useForm<InterviewEventValues>({
+    defaultValues: initialValues,
+    resolver: zodResolver(eventFormSchema),
+  });
+  const { control } = form;
+  const [kind, startsAt, durationMinutes] = useWatch({
+    control,
+    name: ['kind', 'startsAt', 'durationMinutes'],
+  });
+
+  return (
+    <FormScreen form={form} {...screenProps}>
+      <Controller
+        control={control}
+        name="kind"
+        render={({ field }) => (
+          <Field label="Kind">
+            <ChipGroup
+              label="Kind"
+              options={KIND_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </Field>
+        )}
+      />
+      <Controller
+        control={control}
+        name="startsAt"
+        render={({ field }) => (
+          <DateTimeField label="Time" value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <OverlapBanner event={{ id: initialValues.id, kind, startsAt, durationMinutes }} />
+      {kind !== 'offerDeadline' && (
+        <>
+          <Controller
+            control={control}
+            name="durationMinutes"
+            render={({ field }) => (
+              <OptionField
+                label="Duration"
+                options={DURATION_OPTIONS}
+                value={field.value}
+                onChange={field.onChange}
+                onClear={() => field.onChange(null)}
+              />
+            )}
+          />
+          <FormTextField
+            control={control}
+            name="location"
+            label="Location"
+            placeholder="An address, or Zoom"
+            returnKeyType="done"
+          />
+          <Controller
+            control={control}
+            name="contactIds"
+            render={({ field }) => (
+              <AttendeeField
+                entryId={initialValues.pipelineEntryId}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { type ReactElement } from 'react';
+
+import { useCurrentTime } from '@/contexts/ClockContext';
+import { useReminders } from '@/contexts/RemindersContext';
+import { createEventValues } from '@/domain/events/interviewEvent';
+import { useSaveEvent } from '@/hooks/useEvents';
+import { useEntrySnapshot } from '@/hooks/usePipeline';
+import { type ScreenProps } from '@/navigation/routes';
+
+import { EventForm } from './EventForm';
+import { RecordFallback } from '../shared/RecordFallback';
+
+export function NewEventScreen({ route, navigation }: ScreenProps<'NewEvent'>): ReactElement {
+  const entry = useEntrySnapshot(route.params.entryId);
+  const now = useCurrentTime();
+  const saveEvent = useSaveEvent();
+  const { requestPermission } = useReminders();
+  if (!entry) return <RecordFallback name="pipeline entry" isLoading={entry === undefined} />;
+
+  function handleSaved(): void {
+    navigation.goBack();
+    void requestPermission();
+  }
+
+  return (
+    <EventForm
+      title={entry.firmName}
+      initialValues={createEventValues(entry.id, now)}
+      onSave={saveEvent}
+      onSaved={handleSaved}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { type ReactElement } from 'react';
+
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { usePreferences, useUpdatePreferences } from '@/hooks/useSettings';
+
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { SegmentPicker } from '../shared/SegmentPicker';
+
+export function TargetSegmentsScreen(): ReactElement | null {
+  const preferences = usePreferences();
+  const updatePreferences = useUpdatePreferences();
+  if (!preferences) return null;
+
+  return (
+    <ScrollScreen header={<ScreenHeader title="Target segments" />}>
+      <SegmentPicker
+        value={preferences.targetCategories}
+        onChange={(targetCategories) => updatePreferences({ targetCategories })}
+      />
+    </ScrollScreen>
+  );
+}

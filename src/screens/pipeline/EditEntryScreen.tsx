@@ -1,0 +1,45 @@
+import { type ReactElement } from 'react';
+
+import { useDeleteEntry, useEntrySnapshot, useSaveEntry } from '@/hooks/usePipeline';
+import { type ScreenProps } from '@/navigation/routes';
+
+import { EntryForm } from './EntryForm';
+import { FirmHeading } from '../firms/FirmHeading';
+import { FormTextField } from '../shared/FormTextField';
+import { RecordFallback } from '../shared/RecordFallback';
+
+export function EditEntryScreen({ route }: ScreenProps<'EditEntry'>): ReactElement {
+  const entry = useEntrySnapshot(route.params.entryId);
+  const saveEntry = useSaveEntry();
+  const deleteEntry = useDeleteEntry();
+  if (!entry) return <RecordFallback name="pipeline entry" isLoading={entry === undefined} />;
+
+  return (
+    <EntryForm
+      title="Edit entry"
+      initialValues={entry}
+      renderFirmField={({ control }) =>
+        entry.firmId === null ? (
+          <FormTextField
+            control={control}
+            name="firmName"
+            label="Firm"
+            autoCapitalize="words"
+            returnKeyType="done"
+          />
+        ) : (
+          <FirmHeading name={entry.firmName} firmId={entry.firmId} caption="From the directory" />
+        )
+      }
+      onSave={(values) => saveEntry({ ...values, id: entry.id })}
+      deletion={{
+        label: 'Delete entry',
+        title: `Delete ${entry.firmName}?`,
+        message:
+          'Its notes, interviews and debriefs will be deleted. Your contacts there and their outreach stay.',
+        recordId: entry.id,
+        deleteRecord: deleteEntry,
+      }}
+    />
+  );
+}

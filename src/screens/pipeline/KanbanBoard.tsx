@@ -1,0 +1,57 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { groupByKey } from '@/domain/collections/collections';
+import { type EntrySummary } from '@/domain/pipeline/entrySummary';
+import { type Stage, STAGES } from '@/domain/pipeline/stage';
+import { SCREEN_MARGIN } from '@/theme/spacing';
+
+import { COLUMN_WIDTH, KanbanColumn } from './KanbanColumn';
+import { useStageSheet } from './useStageSheet';
+
+/** One column per stage. It opens at the first stage that has an entry, and follows a moved card. */
+export function KanbanBoard({ entries }: { entries: readonly EntrySummary[] }): ReactElement {
+  const entriesByStage = groupByKey(entries, (entry) => entry.stage);
+  const [initialIndex] = useState(() => STAGES.findIndex((stage) => entriesByStage.has(stage)));
+  const openStageSheet = useStageSheet();
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef<FlatList<Stage>>(null);
+  useScrollToTop(listRef);
+
+  async function moveEntry(entry: EntrySummary): Promise<void> {
+    const stage = await openStageSheet(entry);
+    if (stage)
+      listRef.current?.scrollToIndex({ index: STAGES.indexOf(stage), animated: !isMotionReduced });
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="kanban-board"
+      horizontal
+      data={STAGES}
+      keyExtractor={(stage) => stage}
+      renderItem={({ item: stage }) => (
+        <KanbanColumn stage={stage} entries={entriesByStage.get(stage) ?? []} onMove={moveEntry} />
+      )}
+      getItemLayout={(_stages, index) => ({
+        index,
+        length: COLUMN_WIDTH,
+        offset: COLUMN_WIDTH * index,
+      })}
+      initialScrollIndex={initialIndex}
+      initialNumToRender={2}
+      windowSize={3}
+      snapToInterval={COLUMN_WIDTH}
+      decelerationRate="fast"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.board}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { paddingHorizontal: SCREEN_MARGIN },
+});

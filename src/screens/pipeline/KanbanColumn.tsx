@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { EmptyCard } from '@/components/EmptyCard';
+import { useTabBarClearance } from '@/components/hooks/useBottomClearance';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Layout';
+import { type EntrySummary } from '@/domain/pipeline/entrySummary';
+import { type Stage, STAGE_LABELS } from '@/domain/pipeline/stage';
+import { spacing } from '@/theme/spacing';
+
+import { EntryCard } from './EntryCard';
+
+/** Includes the gap to the next column, which stays partly visible on a 320-point screen. */
+export const COLUMN_WIDTH = 288;
+
+interface KanbanColumnProps {
+  stage: Stage;
+  entries: readonly EntrySummary[];
+  onMove: (entry: EntrySummary) => unknown;
+}
+
+export function KanbanColumn({ stage, entries, onMove }: KanbanColumnProps): ReactElement {
+  const paddingBottom = useTabBarClearance();
+  return (
+    <Column
+      gap="md"
+      role="group"
+      aria-label={`${STAGE_LABELS[stage]} column`}
+      style={styles.column}
+    >
+      <Row gap="sm">
+        <AppText variant="rowTitle" role="heading">
+          {STAGE_LABELS[stage]}
+        </AppText>
+        <Badge label={String(entries.length)} />
+      </Row>
+      <FlashList
+        data={entries}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item: entry }) => (
+          <EntryCard
+            entry={entry}
+            accessory={
+              <IconButton
+                variant="plain"
+                icon="ellipsis-horizontal"
+                label={`Move ${entry.firmName}`}
+                onPress={() => onMove(entry)}
+              />
+            }
+          />
+        )}
+        ListEmptyComponent={<EmptyCard message="No firms at this stage." />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingBottom }}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: COLUMN_WIDTH, paddingRight: spacing.md, paddingTop: spacing.xs },
+});

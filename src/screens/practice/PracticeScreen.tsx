@@ -1,0 +1,22 @@
+import { type ReactElement } from 'react';
+
+import { LargeTitleBar } from '@/components/LargeTitleBar';
+import { Row } from '@/components/Layout';
+import { useCurrentTime } from '@/contexts/ClockContext';
+import { formatLongDate } from '@/domain/dates/formatDate';
+
+import { DailyGoalCard } from '../flashcards/DailyGoalCard';
+import { FlashcardsTile } from '../flashcards/FlashcardsTile';
+import { TabScrollScreen } from '../shared/TabScrollScreen';
+
+export function PracticeScreen(): ReactElement {
+  const now = useCurrentTime();
+  return (
+    <TabScrollScreen header={<LargeTitleBar title="Practice" caption={formatLongDate(now)} />}>
+      <DailyGoalCard />
+      <Row align="stretch" isWrapping>
+        <FlashcardsTile />
+      </Row>
+    </TabScrollScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import { type PropsWithChildren, type ReactElement } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { useDialog } from '@/contexts/DialogContext';
+import { type Mutation } from '@/hooks/useDatabaseMutation';
+import { useRootNavigation } from '@/navigation/routes';
+
+import { ScreenHeader } from './ScreenHeader';
+import { useLeaveConfirmation } from './useLeaveConfirmation';
+
+export interface FormDeletion {
+  label: string;
+  /** The dialog's text, which names what will be deleted. */
+  title: string;
+  message: string;
+  /** Screens beneath the form that have this id among their parameters close with it. */
+  recordId: string;
+  deleteRecord: Mutation<string>;
+}
+
+export interface RecordFormProps<Values, Output = unknown> {
+  title: string;
+  initialValues: Values;
+  onSave: Mutation<Values, Output>;
+  /** Defaults to closing the form. */
+  onSaved?: (output: Output) => void;
+  deletion?: FormDeletion;
+}
+
+interface FormScreenProps<Values extends FieldValues, ParsedValues, Output>
+  extends PropsWithChildren, Omit<RecordFormProps<ParsedValues, Output>, 'initialValues'> {
+  form: UseFormReturn<Values, unknown, ParsedValues>;
+}
+
+/** A form that validates and saves once, keeps its input after a failure and asks before closing. */
+export function FormScreen<Values extends FieldValues, ParsedValues, Output>({
+  title,
+  form,
+  onSave,
+  onSaved,
+  deletion,
+  children,
+}: FormScreenProps<Values, ParsedValues, Output>): ReactElement {
+  const navigation = useRootNavigation();
+  const { confirmAction } = useDialog();
+  const { isDirty } = useFormState({ control: form.control });
+  const allowLeave = useLeaveConfirmation(isDirty, {
+    title: 'Discard your changes?',
+    message: "What you entered here hasn't been saved.",
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  });
+
+  async function saveValues(values: ParsedValues): Promise<void> {
+    const result = await onSave(values);
+    if (!result.isSaved) return;
+    allowLeave();
+    if (onSaved) onSaved(result.output);
+    else navigation.goBack();
+  }
+
+  async function confirmDeletion({
+    label,
+    recordId,
+    deleteRecord,
+    ...dialogText
+  }: FormDeletion): Promise<void> {
+    const isConfirmed = await confirmAction({
+      ...dialogText,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed || !(await deleteRecord(recordId)).isSaved) return;
+    allowLeave();
+    const previousParams = navigation.getState().routes.at(-2)?.params ?? {};
+    navigation.pop(Object.values(previousParams).includes(recordId) ? 2 : 1);
+  }
+
+  return (
+    <ScrollScreen
+      gap="xl"
+      header={<ScreenHeader title={title} isTask />}
+      footer={<Button label="Save" onPress={form.handleSubmit(saveValues)} />}
+    >
+      {children}
+      {deletion && (
+        <Button
+          variant="destructive"
+          icon="trash-outline"
+          label={deletion.label}
+          onPress={() => confirmDeletion(deletion)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
