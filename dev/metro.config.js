@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.resolver.sourceExts.push('sql');
+// In a browser, expo-sqlite runs on WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,8 @@
+import { type WriteContext } from '@/database/Database';
+import { type RandomSource } from '@/domain/random/random';
+
+export interface SeedContext extends WriteContext {
+  random: RandomSource;
+  /** 1 for usual data and 10 for large data. */
+  scale: number;
+}
