@@ -35,7 +35,12 @@ function createPhoneProject(platform, platformTestMatch = []) {
       '<rootDir>/src/**/*.phone.test.{ts,tsx}',
       ...platformTestMatch,
     ],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro uses these packages' source, as their `react-native` field says. Jest ignores that
+      // field, and worklets do not compile correctly from their CommonJS builds.
+      '^(@gorhom/bottom-sheet|react-native-reorderable-list)$': '$1/src',
+    },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhonePreset.ts'],

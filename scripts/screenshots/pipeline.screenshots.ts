@@ -1,0 +1,61 @@
+import { test } from '@playwright/test';
+
+import { captureScreen } from './captureScreen';
+import { clickButton, clickTab, fillField, openPreview } from '../preview/previewPage';
+
+const SAMPLE = { data: 'usual', notificationPermission: 'granted' } as const;
+
+test('the first entry', async ({ page }) => {
+  await openPreview(page, 'pipeline');
+  await captureScreen(page, 'pipeline-empty');
+  await clickButton(page, 'Add firm');
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'entry-form-invalid');
+  await fillField(page, 'Firm', 'bain');
+  await captureScreen(page, 'entry-form-suggestions');
+  await clickButton(page, /^Bain Capital, Megafund/);
+  await clickButton(page, 'Close');
+  await captureScreen(page, 'entry-form-discard');
+  await clickButton(page, 'Keep editing');
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'entry-new');
+});
+
+test('the list and the board', async ({ page }) => {
+  await openPreview(page, 'pipeline', SAMPLE);
+  await captureScreen(page, 'pipeline-list');
+  await clickTab(page, 'Kanban');
+  await page
+    .getByRole('button', { name: /^Move / })
+    .first()
+    .click();
+  await captureScreen(page, 'pipeline-stage-sheet');
+  await clickButton(page, 'Superday');
+  await captureScreen(page, 'pipeline-kanban');
+});
+
+test('large data', async ({ page }) => {
+  await openPreview(page, 'pipeline', { data: 'large' });
+  await captureScreen(page, 'pipeline-large');
+});
+
+test('an entry', async ({ page }) => {
+  await openPreview(page, 'pipeline/firm-audax-private-equity', SAMPLE);
+  await captureScreen(page, 'entry');
+  await page.getByRole('heading', { name: 'Research' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'entry-scrolled');
+  await clickButton(page, 'Edit');
+  await captureScreen(page, 'entry-form');
+  await clickButton(page, 'Delete entry');
+  await captureScreen(page, 'entry-delete');
+});
+
+test('an entry with reminders denied', async ({ page }) => {
+  await openPreview(page, 'pipeline/firm-kkr', { ...SAMPLE, notificationPermission: 'denied' });
+  await captureScreen(page, 'entry-reminders-off');
+});
+
+test('an entry with a long name', async ({ page }) => {
+  await openPreview(page, 'pipeline/long-name', SAMPLE);
+  await captureScreen(page, 'entry-long-name');
+});
