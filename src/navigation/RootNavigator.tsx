@@ -12,11 +12,18 @@ import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { linkingConfig } from './linkingConfig';
 import { ReminderTapRouter } from './ReminderTapRouter';
 import { RootStack } from './routes';
+import { accountScreens } from './stacks/accountStack';
+import { caseScreens } from './stacks/caseStack';
 import { contactScreens } from './stacks/contactStack';
+import { csvScreens } from './stacks/csvStack';
+import { dealScreens } from './stacks/dealStack';
 import { firmScreens } from './stacks/firmStack';
 import { flashcardScreens } from './stacks/flashcardStack';
+import { lboScreens } from './stacks/lboStack';
+import { lessonScreens } from './stacks/lessonStack';
 import { meScreens } from './stacks/meStack';
 import { pipelineScreens } from './stacks/pipelineStack';
+import { questionScreens } from './stacks/questionStack';
 import { TabNavigator } from './TabNavigator';
 
 export function RootNavigator(): ReactElement | null {
@@ -53,6 +60,13 @@ export function RootNavigator(): ReactElement | null {
             {firmScreens}
             {flashcardScreens}
             {meScreens}
+            {accountScreens}
+            {caseScreens}
+            {csvScreens}
+            {dealScreens}
+            {lboScreens}
+            {lessonScreens}
+            {questionScreens}
             {pipelineScreens}
           </>
         ) : (

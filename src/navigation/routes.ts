@@ -9,11 +9,18 @@ import {
   type StackScreenProps,
 } from '@react-navigation/stack';
 
+import { type AccountParamList } from './stacks/accountStack';
+import { type CaseParamList } from './stacks/caseStack';
 import { type ContactParamList } from './stacks/contactStack';
+import { type CsvParamList } from './stacks/csvStack';
+import { type DealParamList } from './stacks/dealStack';
 import { type FirmParamList } from './stacks/firmStack';
 import { type FlashcardParamList } from './stacks/flashcardStack';
+import { type LboParamList } from './stacks/lboStack';
+import { type LessonParamList } from './stacks/lessonStack';
 import { type MeParamList } from './stacks/meStack';
 import { type PipelineParamList } from './stacks/pipelineStack';
+import { type QuestionParamList } from './stacks/questionStack';
 
 export type TabParamList = {
   Learn: undefined;
@@ -30,6 +37,13 @@ export type RootParamList = {
   FirmParamList &
   FlashcardParamList &
   MeParamList &
+  AccountParamList &
+  CaseParamList &
+  CsvParamList &
+  DealParamList &
+  LboParamList &
+  LessonParamList &
+  QuestionParamList &
   PipelineParamList;
 
 export type ScreenProps<Name extends keyof RootParamList> = StackScreenProps<RootParamList, Name>;
