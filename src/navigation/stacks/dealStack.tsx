@@ -1,7 +1,35 @@
-import { type LinkPaths } from '../routes';
+import { DealListScreen } from '@/screens/deals/DealListScreen';
+import { DealQuizScreen } from '@/screens/deals/DealQuizScreen';
+import { DealScreen } from '@/screens/deals/DealScreen';
+import { EditDealScreen } from '@/screens/deals/EditDealScreen';
+import { NewDealScreen } from '@/screens/deals/NewDealScreen';
 
-export type DealParamList = Record<never, never>;
+import { type LinkPaths, RootStack } from '../routes';
 
-export const dealPaths: LinkPaths = {};
+export type DealParamList = {
+  Deals: undefined;
+  Deal: { dealId: string };
+  NewDeal: undefined;
+  EditDeal: { dealId: string };
+  DealQuiz: { dealId: string };
+  DealLbo: { dealId: string };
+};
 
-export const dealScreens = <></>;
+export const dealPaths: LinkPaths = {
+  Deals: 'deals',
+  Deal: 'deals/:dealId',
+  NewDeal: 'deals/new',
+  EditDeal: 'deals/:dealId/edit',
+  DealQuiz: 'deals/:dealId/quiz',
+  DealLbo: 'deals/:dealId/lbo',
+};
+
+export const dealScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Deals" component={DealListScreen} />
+    <RootStack.Screen name="Deal" component={DealScreen} />
+    <RootStack.Screen name="NewDeal" component={NewDealScreen} />
+    <RootStack.Screen name="EditDeal" component={EditDealScreen} />
+    <RootStack.Screen name="DealQuiz" component={DealQuizScreen} />
+  </RootStack.Group>
+);

@@ -1,0 +1,101 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { ChipGroup } from '@/components/ChipGroup';
+import { Field } from '@/components/Field';
+import { toOptions } from '@/components/options';
+import { type DealValues, VERDICT_LABELS, VERDICTS } from '@/domain/deals/deal';
+import { dealFormSchema, toDealFormValues } from '@/domain/deals/dealForm';
+
+import { ConfidentialityNotice } from './ConfidentialityNotice';
+import { FieldGrid } from './FieldGrid';
+import { getFigureFieldProps } from './getFigureFieldProps';
+import { FormNoteField } from '../shared/FormNoteField';
+import { FormScreen, type RecordFormProps } from '../shared/FormScreen';
+import { FormTextField } from '../shared/FormTextField';
+
+export function DealForm({
+  initialValues,
+  ...screenProps
+}: RecordFormProps<DealValues, string>): ReactElement {
+  const form = useForm({
+    defaultValues: toDealFormValues(initialValues),
+    resolver: zodResolver(dealFormSchema),
+  });
+  const { control } = form;
+  const moneyProps = { control, ...getFigureFieldProps('money') };
+
+  return (
+    <FormScreen {...screenProps} form={form}>
+      <ConfidentialityNotice />
+      <FormTextField
+        control={control}
+        name="codeName"
+        label="Code name"
+        placeholder="Project Falcon"
+        hint="Leave the client's name out. The rest is optional."
+        autoFocus={initialValues.codeName === ''}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="industry"
+        label="Industry"
+        placeholder="Packaging, software, healthcare"
+      />
+      <FormTextField
+        control={control}
+        name="role"
+        label="Your role"
+        placeholder="Your side, and what you owned"
+      />
+      <FieldGrid>
+        <FormTextField {...moneyProps} name="revenue" label="Revenue" />
+        <FormTextField {...moneyProps} name="ebitda" label="EBITDA" />
+        <FormTextField {...moneyProps} name="enterpriseValue" label="Enterprise value" />
+        <FormTextField {...moneyProps} name="debt" label="Debt" />
+        <FormTextField
+          {...getFigureFieldProps('percent')}
+          control={control}
+          name="growth"
+          label="Revenue growth"
+        />
+      </FieldGrid>
+      <FormNoteField
+        control={control}
+        name="thesis"
+        label="Thesis"
+        placeholder="Why a buyer would want this business"
+      />
+      <FormNoteField
+        control={control}
+        name="risks"
+        label="Risks"
+        placeholder="What could go wrong, and what limits it"
+      />
+      <Controller
+        control={control}
+        name="verdict"
+        render={({ field }) => (
+          <Field label="Would you invest?">
+            <ChipGroup
+              label="Would you invest?"
+              options={toOptions(VERDICTS, VERDICT_LABELS)}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </Field>
+        )}
+      />
+      <FormNoteField
+        control={control}
+        name="verdictReason"
+        label="Why"
+        placeholder="Your reason, and the price you would pay"
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,101 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { HeroCard } from '@/components/HeroCard';
+import { HeroHeading } from '@/components/HeroHeading';
+import { Column, Row } from '@/components/Layout';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { TextButton } from '@/components/TextButton';
+import {
+  createAnswerSchema,
+  gradeQuizAnswer,
+  type QuizQuestion,
+  type QuizResponse,
+  TOLERANCES,
+} from '@/domain/deals/dealQuiz';
+import { formatFigure } from '@/domain/deals/figure';
+import { useHaptics } from '@/hooks/useHaptics';
+
+import { getFigureFieldProps } from './getFigureFieldProps';
+import { getResponseBadge } from './getResponseBadge';
+import { FormTextField } from '../shared/FormTextField';
+
+interface QuizStepProps {
+  header: ReactNode;
+  codeName: string;
+  question: QuizQuestion;
+  nextLabel: string;
+  onNext: (response: QuizResponse) => void;
+}
+
+/** A screen that asks for one figure and then reveals it. Give it the question's `key`. */
+export function QuizStep({
+  header,
+  codeName,
+  question,
+  nextLabel,
+  onNext,
+}: QuizStepProps): ReactElement {
+  const playFeedback = useHaptics();
+  const [response, setResponse] = useState<QuizResponse | null>(null);
+  const { control, handleSubmit } = useForm({
+    defaultValues: { answer: '' },
+    resolver: zodResolver(createAnswerSchema(question.unit)),
+  });
+
+  function revealFigure(answer: number | null): void {
+    playFeedback('impact');
+    setResponse(gradeQuizAnswer(question, answer));
+  }
+
+  const checkAnswer = handleSubmit(({ answer }) => revealFigure(answer));
+  return (
+    <ScrollScreen
+      gap="lg"
+      header={header}
+      footer={
+        response ? (
+          <Button label={nextLabel} trailingIcon="arrow-forward" onPress={() => onNext(response)} />
+        ) : (
+          <Button label="Check" onPress={checkAnswer} />
+        )
+      }
+    >
+      <HeroCard>
+        <Row>
+          <HeroHeading
+            label={codeName}
+            title={question.prompt}
+            caption={TOLERANCES[question.unit].hint}
+          />
+        </Row>
+      </HeroCard>
+      {response ? (
+        <Card title={question.label}>
+          <Column gap="sm" align="flex-start" aria-live="polite">
+            <AppText variant="display">{formatFigure(question)}</AppText>
+            <Badge {...getResponseBadge(response)} />
+          </Column>
+        </Card>
+      ) : (
+        <Column gap="xs">
+          <FormTextField
+            {...getFigureFieldProps(question.unit)}
+            control={control}
+            name="answer"
+            label="Your answer"
+            autoFocus
+            returnKeyType="done"
+            onSubmitEditing={checkAnswer}
+          />
+          <TextButton label="Show me" color="secondary" onPress={() => revealFigure(null)} />
+        </Column>
+      )}
+    </ScrollScreen>
+  );
+}
