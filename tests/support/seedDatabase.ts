@@ -15,6 +15,8 @@ import { type PipelineEntry } from '@/domain/pipeline/pipelineEntry';
 import { type DeviceSettings } from '@/domain/settings/deviceSettings';
 import { type Preferences } from '@/domain/settings/preferences';
 
+import { openTestDatabase } from './openTestDatabase';
+
 export interface SeedRecords {
   pipelineEntries?: PipelineEntry[];
   contacts?: Contact[];
@@ -38,4 +40,10 @@ export function seedDatabase(database: Database, records: SeedRecords) {
     if (records.deviceSettings) await updateDeviceSettings(context, records.deviceSettings);
     await records.seed?.(context);
   });
+}
+
+export async function openSeededDatabase(records: SeedRecords) {
+  const database = await openTestDatabase();
+  await seedDatabase(database, records);
+  return database;
 }

@@ -1,5 +1,7 @@
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
-const PHONE_PATTERN = /^(\(?\+?[\d\s().-]{5,}?)\s*(?:,?\s*(?:x|ext\.?)\s*(\d+))?$/i;
+/** Includes the dashes and direction marks in a number that was copied from an address book. */
+const PHONE_SEPARATORS = /[\s().,\-\u2010-\u2015\u202a-\u202e]/g;
+const PHONE_PATTERN = /^(\+?\d{5,})(?:(?:x|ext)(\d+))?$/i;
 const LINKEDIN_PATTERN = /^(?:https?:\/\/)?((?:[a-z]{2,3}\.)?linkedin\.com\/\S+)$/i;
 
 /** Returns a `mailto:` URL in which `email` cannot add headers, or null if it is not an address. */
@@ -10,10 +12,10 @@ export function buildEmailUrl(email: string): string | null {
 
 /** Returns a `tel:` URL with any extension after a pause, or null if `phone` is not a number. */
 export function buildPhoneUrl(phone: string): string | null {
-  const [, number, extension] = PHONE_PATTERN.exec(phone) ?? [];
-  if (number === undefined) return null;
   // The (0) of +44 (0)20 is a trunk prefix, which an international call omits.
-  const digits = number.replace(/(\+\d+\s*)\(0\)/, '$1').replace(/[^\d+]/g, '');
+  const compactPhone = phone.replace(/(\+\d+\s*)\(0\)/, '$1').replace(PHONE_SEPARATORS, '');
+  const [, digits, extension] = PHONE_PATTERN.exec(compactPhone) ?? [];
+  if (digits === undefined) return null;
   return extension === undefined ? `tel:${digits}` : `tel:${digits},${extension}`;
 }
 

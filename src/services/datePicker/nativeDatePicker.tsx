@@ -16,12 +16,12 @@ function openAndroidDialog(mode: 'date' | 'time', value: Date): Promise<Date | n
 }
 
 /** Android has no combined picker, so a date and time takes two dialogs. */
-async function pickAndroidDate({ mode, value }: DateRequest): Promise<Date | null> {
+export async function pickAndroidDate({ mode, value }: DateRequest): Promise<Date | null> {
   const date = await openAndroidDialog('date', value);
   return date && mode === 'datetime' ? openAndroidDialog('time', date) : date;
 }
 
-function IosInlinePicker({ mode, value, onChange }: InlinePickerProps): ReactElement {
+export function IosInlinePicker({ mode, value, onChange }: InlinePickerProps): ReactElement {
   return (
     <DateTimePicker
       display="inline"
