@@ -1,7 +1,21 @@
-import { type LinkPaths } from '../routes';
+import { ExportScreen } from '@/screens/csv/ExportScreen';
+import { ImportScreen } from '@/screens/csv/ImportScreen';
 
-export type CsvParamList = Record<never, never>;
+import { type LinkPaths, RootStack } from '../routes';
 
-export const csvPaths: LinkPaths = {};
+export type CsvParamList = {
+  Import: undefined;
+  Export: undefined;
+};
 
-export const csvScreens = <></>;
+export const csvPaths: LinkPaths = {
+  Import: 'import',
+  Export: 'export',
+};
+
+export const csvScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Import" component={ImportScreen} />
+    <RootStack.Screen name="Export" component={ExportScreen} />
+  </RootStack.Group>
+);
