@@ -56,7 +56,10 @@ module.exports = {
   workerIdleMemoryLimit: '2GB',
   projects: [
     createNodeProject('unit', ['<rootDir>/{src,scripts,dev}/**/__tests__/*.test.ts']),
-    createNodeProject('emulator', ['<rootDir>/tests/emulator/**/*.test.ts']),
+    {
+      ...createNodeProject('emulator', ['<rootDir>/tests/emulator/**/*.test.ts']),
+      setupFilesAfterEnv: ['<rootDir>/tests/emulator/support/requireEmulators.ts'],
+    },
     createPhoneProject('ios', ['<rootDir>/src/**/__tests__/*.test.tsx']),
     createPhoneProject('android'),
   ],

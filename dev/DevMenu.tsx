@@ -2,6 +2,7 @@ import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
 import { Field } from '@/components/Field';
@@ -11,6 +12,7 @@ import { TitleBar } from '@/components/TitleBar';
 import { SCREEN_MARGIN, spacing } from '@/theme/spacing';
 
 import { type DevEnvironment } from './createDevEnvironment';
+import { TEST_LOGIN } from './emulators/emulatorConfig';
 import { FAKE_OPTIONS, FAKE_STATE_KEYS } from './fakes/fakeState';
 import { PhoneFrame } from './PhoneFrame';
 import { type DataSet } from './sampleData/loadDataSet';
@@ -67,6 +69,9 @@ export function DevMenu({
             }
           >
             <ScrollView contentContainerStyle={styles.content}>
+              <Field label="Test login">
+                <AppText selectable>{`${TEST_LOGIN.email} / ${TEST_LOGIN.password}`}</AppText>
+              </Field>
               <Field label="Replace all data">
                 {DATA_BUTTONS.map(({ dataSet, label }) => (
                   <Button

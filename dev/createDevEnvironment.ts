@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { createServices } from '@/services/createServices';
 import { type Services } from '@/services/Services';
+import { type Cloud } from '@/services/sync/Cloud';
 
 import { browserDatePicker } from './browser/browserDatePicker';
 import { browserFileSystem } from './browser/browserFileSystem';
@@ -39,7 +40,11 @@ async function loadFakeState(overrides: Record<string, string>): Promise<FakeSta
   return fakeState;
 }
 
-/** Builds the real services, then replaces billing, the network and what a browser lacks. */
+async function loadEmulatorCloud(): Promise<Cloud> {
+  return (await import('./emulators/emulatorCloud')).emulatorCloud;
+}
+
+/** Builds the real services, then replaces billing, Firebase, the network and what a browser lacks. */
 export async function createDevEnvironment(): Promise<DevEnvironment> {
   const isBrowser = Platform.OS === 'web';
   const { data, seed, ...overrides } = isBrowser
@@ -53,6 +58,7 @@ export async function createDevEnvironment(): Promise<DevEnvironment> {
   const services: Services = {
     ...realServices,
     billing: createFakeBilling(fakeState),
+    loadCloud: fakeState.getValues().cloud === 'emulators' ? loadEmulatorCloud : null,
     network: createFakeNetwork(fakeState),
     openDatabase: () => openFallibleDatabase(database, fakeState),
     ...(isBrowser && {

@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ErrorScreen } from '@/components/ErrorScreen';
 import { iconFontAssets } from '@/components/Icon';
+import { AccountProvider } from '@/contexts/AccountContext';
 import { ClockProvider } from '@/contexts/ClockContext';
 import { ContentProvider } from '@/contexts/ContentContext';
 import { DatabaseProvider } from '@/contexts/DatabaseContext';
@@ -22,6 +23,7 @@ import { ThemeProvider } from '@/contexts/ThemeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { useOpenDatabase } from '@/hooks/useOpenDatabase';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { SessionEndNotice } from '@/screens/account/SessionEndNotice';
 import { type Services } from '@/services/Services';
 import { fontAssets } from '@/theme/typography';
 
@@ -76,7 +78,9 @@ function DataProviders({ children }: PropsWithChildren): ReactElement | null {
       <ClockProvider>
         <ContentProvider>
           <PremiumProvider>
-            <RemindersProvider>{children}</RemindersProvider>
+            <RemindersProvider>
+              <AccountProvider>{children}</AccountProvider>
+            </RemindersProvider>
           </PremiumProvider>
         </ContentProvider>
       </ClockProvider>
@@ -99,6 +103,7 @@ export function App({ services }: { services: Services }): ReactElement {
           >
             <DataProviders>
               <RootNavigator />
+              <SessionEndNotice />
             </DataProviders>
           </ErrorBoundary>
         </PresentationProviders>

@@ -12,6 +12,8 @@ export const FAKE_OPTIONS = {
   permissionAnswer: ['granted', 'denied'],
   externalApps: ['available', 'failure'],
   storage: ['available', 'writeFailure', 'readFailure', 'openFailure'],
+  /** Read at launch. `unconfigured` is a build with no Firebase project. */
+  cloud: ['emulators', 'unconfigured'],
   devMenu: ['visible', 'hidden'],
 } as const;
 

@@ -9,6 +9,7 @@ import { type Lifecycle } from './lifecycle/Lifecycle';
 import { type Linking } from './linking/Linking';
 import { type Network } from './network/Network';
 import { type Notifications } from './notifications/Notifications';
+import { type Cloud } from './sync/Cloud';
 
 /** Everything that the app needs from the platform. An entry point builds it and passes it in. */
 export interface Services {
@@ -19,6 +20,8 @@ export interface Services {
   haptics: Haptics;
   lifecycle: Lifecycle;
   linking: Linking;
+  /** Initializes the backend on its first call. It is null in a build with no configuration. */
+  loadCloud: (() => Promise<Cloud>) | null;
   network: Network;
   notifications: Notifications;
   openDatabase: () => Promise<Database>;

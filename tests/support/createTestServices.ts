@@ -12,6 +12,8 @@ import { createFakeNotifications } from '@dev/fakes/createFakeNotifications';
 import { type FakeState } from '@dev/fakes/fakeState';
 import { openFallibleDatabase } from '@dev/fakes/openFallibleDatabase';
 
+import { createMemoryCloud } from './createMemoryCloud';
+
 export interface LaunchOptions {
   /** The path of the link that launches the app, such as `pipeline`. */
   path?: string;
@@ -24,6 +26,7 @@ export function createTestServices(
   fakeState: FakeState,
   { path, launchTap }: LaunchOptions,
 ) {
+  const cloud = createMemoryCloud();
   return {
     billing: createFakeBilling(fakeState),
     bundledContent,
@@ -39,6 +42,7 @@ export function createTestServices(
     haptics: { playFeedback: jest.fn() },
     lifecycle: createEmitter<LifecycleEvent>(),
     linking: createFakeLinking(fakeState, path ? `hurdle://${path}` : null),
+    loadCloud: jest.fn(async () => cloud),
     network: createFakeNetwork(fakeState),
     notifications: createFakeNotifications(fakeState, launchTap),
     openDatabase: () => openFallibleDatabase(database, fakeState),

@@ -1,7 +1,21 @@
-import { type LinkPaths } from '../routes';
+import { ResetPasswordScreen } from '@/screens/account/ResetPasswordScreen';
+import { SignInScreen } from '@/screens/account/SignInScreen';
 
-export type AccountParamList = Record<never, never>;
+import { type LinkPaths, RootStack } from '../routes';
 
-export const accountPaths: LinkPaths = {};
+export type AccountParamList = {
+  SignIn: undefined;
+  ResetPassword: { email?: string } | undefined;
+};
 
-export const accountScreens = <></>;
+export const accountPaths: LinkPaths = {
+  SignIn: 'sign-in',
+  ResetPassword: 'reset-password',
+};
+
+export const accountScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="SignIn" component={SignInScreen} />
+    <RootStack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+  </RootStack.Group>
+);

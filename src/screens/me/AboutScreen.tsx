@@ -9,13 +9,16 @@ import { ListItem } from '@/components/ListItem';
 import { PROFILE_IMAGE_SIZE, ProfileHeading } from '@/components/ProfileHeading';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useContent } from '@/contexts/ContentContext';
+import { useIsSyncAvailable } from '@/hooks/useAccount';
 import { type ScreenProps } from '@/navigation/routes';
 import { radius } from '@/theme/spacing';
 
+import { ContentUpdateRow } from '../account/ContentUpdateRow';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
   const { version } = useContent('manifest');
+  const isSyncAvailable = useIsSyncAvailable();
   return (
     <ScrollScreen header={<ScreenHeader title="About" />}>
       <ProfileHeading
@@ -30,6 +33,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
         <ListItem title="Content version" value={String(version)} />
       </ListGroup>
       <ListGroup>
+        {isSyncAvailable && <ContentUpdateRow />}
         <ListItem
           icon="shield-checkmark-outline"
           title="Privacy"

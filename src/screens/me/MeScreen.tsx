@@ -9,6 +9,7 @@ import { useRootNavigation } from '@/navigation/routes';
 import { ReminderSettings } from './ReminderSettings';
 import { StudyActivity } from './StudyActivity';
 import { StudySettings } from './StudySettings';
+import { DataSection } from '../account/DataSection';
 import { TabScrollScreen } from '../shared/TabScrollScreen';
 
 export function MeScreen(): ReactElement | null {
@@ -29,6 +30,7 @@ export function MeScreen(): ReactElement | null {
       <StudyActivity reviewCounts={reviewCounts} dailyGoal={flashcards.dailyGoal} />
       <StudySettings />
       <ReminderSettings />
+      <DataSection />
       <ListGroup>
         <ListItem
           icon="information-circle-outline"

@@ -1,0 +1,59 @@
+import { type ReactElement } from 'react';
+
+import { type BadgeProps } from '@/components/Badge';
+import { ListItem } from '@/components/ListItem';
+import { type PressHandler } from '@/components/Touchable';
+import { useCurrentTime } from '@/contexts/ClockContext';
+import { formatLastSync, formatSyncProgress, type SyncStatus } from '@/domain/sync/syncStatus';
+import { formatCount } from '@/domain/text/formatCount';
+import { joinDetails } from '@/domain/text/joinDetails';
+import { usePendingCount, useSyncStatus } from '@/hooks/useAccount';
+import { useIsOnline } from '@/hooks/useNetwork';
+
+import { RowSpinner } from './RowSpinner';
+
+interface SyncRowProps {
+  lastSyncAt: number | null;
+  onPress: PressHandler;
+}
+
+function getBadge(status: SyncStatus, isOnline: boolean, hasPendingWork: boolean): BadgeProps {
+  if (!isOnline) return { label: 'Offline', tone: 'warning' };
+  if (status.failure) return { label: 'Not synced', tone: 'danger' };
+  if (hasPendingWork || status.skippedCount > 0) return { label: 'Pending', tone: 'warning' };
+  return { label: 'Up to date', tone: 'success' };
+}
+
+export function SyncRow({ lastSyncAt, onPress }: SyncRowProps): ReactElement | null {
+  const status = useSyncStatus();
+  const pendingCount = usePendingCount();
+  const isOnline = useIsOnline();
+  const now = useCurrentTime();
+  if (pendingCount === undefined) return null;
+
+  const rowProps = {
+    icon: 'sync-outline',
+    title: 'Sync now',
+    trailingIcon: null,
+    onPress,
+  } as const;
+  if (status.progress) {
+    return (
+      <ListItem
+        {...rowProps}
+        subtitle={formatSyncProgress(status.progress)}
+        trailing={<RowSpinner />}
+      />
+    );
+  }
+  return (
+    <ListItem
+      {...rowProps}
+      subtitle={joinDetails(
+        formatLastSync(lastSyncAt, now),
+        pendingCount > 0 && `${formatCount(pendingCount, 'change')} waiting`,
+      )}
+      badge={getBadge(status, isOnline, pendingCount > 0 || lastSyncAt === null)}
+    />
+  );
+}

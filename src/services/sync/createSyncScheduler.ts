@@ -1,0 +1,45 @@
+import { isTransientFailure } from '@/domain/account/CloudError';
+import { type SyncStatus } from '@/domain/sync/syncStatus';
+
+const EDIT_DELAY_MS = 3000;
+const FIRST_RETRY_DELAY_MS = 5000;
+const MAX_RETRY_DELAY_MS = 300_000;
+
+export interface SyncScheduler {
+  /** Syncs at once. A failure schedules a retry, with exponential backoff. */
+  syncNow: () => Promise<SyncStatus>;
+  /** Syncs shortly, unless a sync or a retry is already scheduled. */
+  scheduleAfterEdit: () => void;
+  cancelTimer: () => void;
+}
+
+export function createSyncScheduler(runSync: () => Promise<SyncStatus>): SyncScheduler {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+
+  function cancelTimer(): void {
+    clearTimeout(timer);
+    timer = undefined;
+  }
+
+  function scheduleRetry(): void {
+    if (timer !== undefined) return;
+    timer = setTimeout(syncNow, retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  async function syncNow(): Promise<SyncStatus> {
+    cancelTimer();
+    const status = await runSync();
+    if (status.failure === null) retryDelayMs = FIRST_RETRY_DELAY_MS;
+    // Offline, it is the return of the connection that starts the next sync.
+    else if (status.failure !== 'offline' && isTransientFailure(status.failure)) scheduleRetry();
+    return status;
+  }
+
+  function scheduleAfterEdit(): void {
+    timer ??= setTimeout(syncNow, EDIT_DELAY_MS);
+  }
+
+  return { syncNow, scheduleAfterEdit, cancelTimer };
+}

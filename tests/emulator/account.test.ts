@@ -1,0 +1,300 @@
+import { httpsCallable } from 'firebase/functions';
+
+import { listContacts, saveContact } from '@/database/repositories/contactRepository';
+import {
+  getReviewCounts,
+  recordReview,
+  undoReview,
+  getCardProgressById,
+} from '@/database/repositories/flashcardRepository';
+import { findSession } from '@/database/repositories/syncStateRepository';
+import { EMULATOR_PROJECT_ID, getEmulatorAddress } from '@dev/emulators/emulatorConfig';
+import { buildContact } from '@tests/support/builders';
+
+import {
+  createCredentials,
+  createDevice,
+  createDevicePair,
+  createSignedInDevice,
+  syncDevices,
+} from './support/devices';
+import {
+  interceptRequests,
+  recordFirestoreMethods,
+  restoreRequests,
+} from './support/interceptRequests';
+import { ONE_RECORD_OF_EACH_TYPE } from './support/sampleRecords';
+import { adminFirestore, listServerPaths } from './support/server';
+
+describe('signing in', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it('rejects a wrong password', async () => {
+    const { credentials, deviceA } = await createDevicePair();
+
+    const attempt = deviceA.cloud.auth.signIn({ ...credentials, password: 'wrong-password' });
+
+    await expect(attempt).rejects.toMatchObject({ reason: 'invalidCredentials' });
+  });
+
+  it('rejects an unknown email with the reason of a wrong password', async () => {
+    const { cloud } = await createDevice();
+
+    await expect(cloud.auth.signIn(createCredentials())).rejects.toMatchObject({
+      reason: 'invalidCredentials',
+    });
+  });
+
+  it('rejects a new account for an email that is in use', async () => {
+    const { credentials, deviceA } = await createDevicePair();
+
+    const attempt = deviceA.cloud.auth.createAccount({
+      ...credentials,
+      password: 'other-password',
+    });
+
+    await expect(attempt).rejects.toMatchObject({ reason: 'emailInUse' });
+  });
+
+  it('stays signed out when the reply arrives after the 15 s timeout', async () => {
+    const { cloud, clients } = await createDevice();
+    const lateReply = new Promise((resolve) =>
+      clients.verificationAuth.onAuthStateChanged((user) => user && resolve(user)),
+    );
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+    const attempt = cloud.auth.createAccount(createCredentials());
+    jest.advanceTimersByTime(15_000);
+
+    await expect(attempt).rejects.toMatchObject({ reason: 'timeout' });
+    await lateReply;
+    expect(clients.auth.currentUser).toBeNull();
+  });
+});
+
+describe('resetting a password', () => {
+  it('issues a reset link for an account', async () => {
+    const { credentials, deviceA } = await createDevicePair();
+
+    await deviceA.manager.sendPasswordReset(credentials.email);
+
+    const response = await fetch(
+      `http://${getEmulatorAddress('auth')}/emulator/v1/projects/${EMULATOR_PROJECT_ID}/oobCodes`,
+    );
+    expect((await response.json()).oobCodes).toContainEqual(
+      expect.objectContaining({ email: credentials.email, requestType: 'PASSWORD_RESET' }),
+    );
+  });
+
+  it('does not reveal that an email is unknown', async () => {
+    const { manager } = await createDevice();
+
+    await expect(manager.sendPasswordReset('unknown@example.com')).resolves.toBeUndefined();
+  });
+});
+
+describe('signing out', () => {
+  it('sends nothing afterwards', async () => {
+    const device = await createSignedInDevice();
+    await device.manager.signOut('keep');
+    await device.applyEdit(saveContact, buildContact());
+    const methods = recordFirestoreMethods();
+
+    await syncDevices(device);
+
+    expect(methods).toEqual([]);
+  });
+
+  it('pushes edits made while signed out after the next sign-in to the same account', async () => {
+    const { credentials, deviceA, deviceB } = await createDevicePair();
+    await deviceA.manager.signOut('keep');
+    await deviceA.applyEdit(saveContact, buildContact());
+
+    await deviceA.signIn(credentials);
+    await syncDevices(deviceA, deviceB);
+
+    expect(await deviceB.read(listContacts)).toHaveLength(1);
+  });
+
+  it('leaves no record when the data is removed during a sync', async () => {
+    const { deviceA, deviceB } = await createDevicePair();
+    await deviceA.applyEdit(saveContact, buildContact());
+    await syncDevices(deviceA);
+
+    await Promise.all([deviceB.manager.runSync(), deviceB.manager.signOut('remove')]);
+
+    expect(await deviceB.read(listContacts)).toEqual([]);
+  });
+
+  it('adds to the review count in the account after the data was removed', async () => {
+    const { credentials, deviceA } = await createDevicePair();
+    await deviceA.applyEdit(recordReview, { cardId: 'first', grade: 'good' });
+    await syncDevices(deviceA);
+    await deviceA.manager.signOut('remove');
+    await deviceA.applyEdit(recordReview, { cardId: 'second', grade: 'good' });
+
+    await deviceA.signIn(credentials);
+    await syncDevices(deviceA);
+
+    expect(await deviceA.read(getReviewCounts)).toEqual(new Map([['2027-01-09', 2]]));
+  });
+});
+
+describe('switching from account X to account Y', () => {
+  async function createSwitch() {
+    const device = await createSignedInDevice();
+    await device.applyEdit(saveContact, buildContact({ id: 'x' }));
+    const credentialsY = createCredentials();
+    const deviceY = await createSignedInDevice(credentialsY);
+    await deviceY.applyEdit(saveContact, buildContact({ id: 'y' }));
+    await syncDevices(device, deviceY);
+    await device.manager.signOut('keep');
+    return { device, deviceY, credentialsY };
+  }
+
+  it('stays signed out and sends nothing when the question is cancelled', async () => {
+    const { device, deviceY, credentialsY } = await createSwitch();
+
+    await device.signIn(credentialsY, null);
+    await syncDevices(device);
+
+    expect(device.clients.auth.currentUser).toBeNull();
+    expect(await listServerPaths(deviceY.getAccountId())).toEqual(['contacts/contact_y']);
+  });
+
+  it('sends no record of X after a replacement', async () => {
+    const { device, deviceY, credentialsY } = await createSwitch();
+
+    await device.signIn(credentialsY, 'remove');
+    await syncDevices(device);
+
+    expect(await device.read(listContacts)).toMatchObject([{ id: 'y' }]);
+    expect(await listServerPaths(deviceY.getAccountId())).toEqual(['contacts/contact_y']);
+  });
+
+  it('sends the records of X after a confirmed merge', async () => {
+    const { device, deviceY, credentialsY } = await createSwitch();
+
+    await device.signIn(credentialsY, 'keep');
+    await syncDevices(device);
+
+    expect(await device.read(listContacts)).toHaveLength(2);
+    expect(await listServerPaths(deviceY.getAccountId())).toEqual([
+      'contacts/contact_x',
+      'contacts/contact_y',
+    ]);
+  });
+
+  it('does not apply a tombstone of X to a record of Y', async () => {
+    const { device, deviceY, credentialsY } = await createSwitch();
+    await deviceY.applyEdit(recordReview, { cardId: 'card', grade: 'good' });
+    device.setClock('11:00');
+    await device.write(async (context) =>
+      undoReview(context, await recordReview(context, { cardId: 'card', grade: 'good' })),
+    );
+
+    await device.signIn(credentialsY, 'keep');
+    await syncDevices(deviceY, device, deviceY);
+
+    expect((await deviceY.read(getCardProgressById)).has('card')).toBe(true);
+  });
+});
+
+describe('deleting the account', () => {
+  async function createSyncedPair() {
+    const pair = await createDevicePair();
+    await pair.deviceA.seedRecords(ONE_RECORD_OF_EACH_TYPE);
+    await syncDevices(pair.deviceA, pair.deviceB);
+    return { ...pair, accountId: pair.deviceA.getAccountId() };
+  }
+
+  it('leaves no user document', async () => {
+    const { deviceA, accountId } = await createSyncedPair();
+
+    await deviceA.manager.deleteAllData();
+
+    expect(await listServerPaths(accountId)).toEqual([]);
+    expect((await adminFirestore.doc(`users/${accountId}`).get()).exists).toBe(false);
+  });
+
+  it('leaves the documents of other accounts', async () => {
+    const { accountId } = await createSyncedPair();
+
+    await (await createSignedInDevice()).manager.deleteAllData();
+
+    expect(await listServerPaths(accountId)).toHaveLength(14);
+  });
+
+  it('removes the Auth user', async () => {
+    const { credentials, deviceA } = await createSyncedPair();
+
+    await deviceA.manager.deleteAllData();
+
+    await expect(deviceA.cloud.auth.signIn(credentials)).rejects.toMatchObject({
+      reason: 'invalidCredentials',
+    });
+  });
+
+  it('denies a batch from a second device whose token has not expired', async () => {
+    const { deviceA, deviceB, accountId } = await createSyncedPair();
+
+    await deviceA.manager.deleteAllData();
+
+    await expect(deviceB.cloud.openAccount(accountId).commitBatch(1, [])).rejects.toMatchObject({
+      reason: 'refused',
+    });
+  });
+
+  it('signs a second device out, with its data kept and nothing uploaded', async () => {
+    const { deviceA, deviceB, accountId } = await createSyncedPair();
+    await deviceB.applyEdit(saveContact, buildContact({ id: 'unsynced' }));
+    await deviceA.manager.deleteAllData();
+
+    expect((await deviceB.manager.runSync()).failure).toBe('accountDeleted');
+    expect(await deviceB.read(findSession)).toBeNull();
+    expect(await deviceB.read(listContacts)).toHaveLength(2);
+    expect(await listServerPaths(accountId)).toEqual([]);
+  });
+
+  it('signs a second device out when its token has expired', async () => {
+    const { deviceA, deviceB } = await createSyncedPair();
+    await deviceA.manager.deleteAllData();
+    const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 7_200_000);
+
+    const { failure } = await deviceB.manager.runSync();
+    dateSpy.mockRestore();
+
+    expect(failure).toBe('sessionExpired');
+    expect(await deviceB.read(findSession)).toBeNull();
+  });
+
+  it('keeps the data on the device if the function is unreachable', async () => {
+    const { deviceA } = await createSyncedPair();
+    interceptRequests('functions', () => Promise.reject(new TypeError('fetch failed')));
+
+    await expect(deviceA.manager.deleteAllData()).rejects.toMatchObject({ reason: 'unreachable' });
+    expect(await deviceA.read(listContacts)).toHaveLength(1);
+  });
+
+  it('succeeds on a retry after the response was lost', async () => {
+    const { deviceA } = await createSyncedPair();
+    interceptRequests('functions', async (sendRequest) => {
+      await sendRequest();
+      throw new TypeError('fetch failed');
+    });
+    await expect(deviceA.manager.deleteAllData()).rejects.toMatchObject({ reason: 'unreachable' });
+
+    restoreRequests();
+    await deviceA.manager.deleteAllData();
+
+    expect(await deviceA.read(listContacts)).toEqual([]);
+  });
+
+  it('rejects a signed-out caller', async () => {
+    const { clients } = await createDevice();
+
+    await expect(httpsCallable(clients.functions, 'deleteAccount')()).rejects.toMatchObject({
+      code: 'functions/unauthenticated',
+    });
+  });
+});
