@@ -55,3 +55,8 @@ export const questionSchema = z.object({
   free: z.boolean(),
 });
 export type Question = z.infer<typeof questionSchema>;
+
+/** Fit and deal answers are written in the first person, about fictional people and companies. */
+export function hasExampleAnswer({ category }: Question): boolean {
+  return category === 'fit-story' || category === 'deal-discussion';
+}

@@ -1,0 +1,51 @@
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+
+import { useContent } from '@/contexts/ContentContext';
+import { useCanAccess } from '@/contexts/PremiumContext';
+import {
+  getQuestionStatusById,
+  type QuestionProgressChange,
+  recordQuestionView,
+  updateQuestionProgress,
+} from '@/database/repositories/questionRepository';
+import { getQuestionSearchDocument } from '@/domain/questions/getQuestionSearchDocument';
+import { type Question } from '@/domain/questions/question';
+import { type GetQuestionStatus, UNSEEN_STATUS } from '@/domain/questions/questionStatus';
+
+import { type Mutation, useDatabaseMutation } from './useDatabaseMutation';
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useSearch } from './useSearch';
+
+/** Returns a function that gives the status of any question by its id. */
+export function useQuestionStatuses(): GetQuestionStatus | undefined {
+  const statusById = useDatabaseQuery(['questionStatuses'], ['questions'], getQuestionStatusById);
+  return useMemo(
+    () => statusById && ((questionId) => statusById.get(questionId) ?? UNSEEN_STATUS),
+    [statusById],
+  );
+}
+
+/**
+ * Searches the prompts and unlocked answers of both tracks. A blank `query` returns every question.
+ * The index depends only on the content and on Premium, never on progress.
+ */
+export function useQuestionSearch(query: string): readonly Question[] {
+  const canAccess = useCanAccess();
+  const getDocument = useCallback(
+    (question: Question) => getQuestionSearchDocument(question, canAccess(question)),
+    [canAccess],
+  );
+  return useSearch(useContent('questions'), getDocument, query);
+}
+
+export function useUpdateQuestionProgress(): Mutation<QuestionProgressChange> {
+  return useDatabaseMutation(['questions'], updateQuestionProgress);
+}
+
+/** Records a view on mount, and again when `questionId` changes. */
+export function useRecordQuestionView(questionId: string): void {
+  const recordView = useEffectEvent(useDatabaseMutation(['questions'], recordQuestionView));
+  useEffect(() => {
+    void recordView(questionId);
+  }, [questionId]);
+}

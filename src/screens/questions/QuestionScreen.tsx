@@ -1,0 +1,36 @@
+import { type ReactElement } from 'react';
+
+import { useContent } from '@/contexts/ContentContext';
+import { useCanAccess } from '@/contexts/PremiumContext';
+import { findNextQuestion, resolveQuestions } from '@/domain/questions/questionSequence';
+import { useQuestionStatuses } from '@/hooks/useQuestions';
+import { type ScreenProps } from '@/navigation/routes';
+
+import { QuestionDetail } from './QuestionDetail';
+import { AccessGate } from '../premium/AccessGate';
+import { RecordFallback } from '../shared/RecordFallback';
+
+export function QuestionScreen({
+  navigation,
+  route,
+}: ScreenProps<'Question'>): ReactElement | null {
+  const questions = useContent('questions');
+  const canAccess = useCanAccess();
+  const getStatus = useQuestionStatuses();
+  const question = questions.find(({ id }) => id === route.params.questionId);
+  if (!question) return <RecordFallback name="question" />;
+  if (!getStatus) return null;
+
+  const sequence = resolveQuestions(questions, route.params.sequenceIds ?? []);
+  return (
+    <AccessGate item={question}>
+      <QuestionDetail
+        key={question.id}
+        question={question}
+        rating={getStatus(question.id).rating}
+        nextQuestion={findNextQuestion(sequence, question.id, canAccess)}
+        onOpenQuestion={(questionId) => navigation.setParams({ questionId })}
+      />
+    </AccessGate>
+  );
+}
