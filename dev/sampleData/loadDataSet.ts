@@ -10,6 +10,7 @@ import { createSeededRandom } from '@/domain/random/random';
 
 import { seedContacts } from './seedContacts';
 import { type SeedContext } from './SeedContext';
+import { seedLboAttempts } from './seedLboAttempts';
 import { seedPipeline } from './seedPipeline';
 import { seedStudyProgress } from './seedStudyProgress';
 
@@ -21,6 +22,7 @@ async function seedSampleData(context: SeedContext): Promise<void> {
   await updatePreferences(context, { targetCategories: ['megafund', 'middleMarket'] });
   await seedContacts(context, await seedPipeline(context));
   await seedStudyProgress(context);
+  await seedLboAttempts(context);
 }
 
 /** Replaces everything in `database`. The same `seed` gives the same records. */

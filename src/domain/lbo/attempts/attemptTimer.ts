@@ -12,7 +12,7 @@ interface AttemptCompletion {
   timedOut: boolean;
 }
 
-function getDeadline({ startedAt, problem }: TimedAttempt): number {
+export function getDeadline({ startedAt, problem }: TimedAttempt): number {
   return startedAt + problem.timeLimitSec * MILLISECONDS_PER_SECOND;
 }
 

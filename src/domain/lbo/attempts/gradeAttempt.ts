@@ -9,8 +9,8 @@ interface GradingRule {
   displayStep: number;
 }
 
-const IRR_RULE: GradingRule = { tolerance: 0.01, displayStep: 0.001 };
-const MOIC_RULE: GradingRule = { tolerance: 0.1, displayStep: 0.01 };
+export const IRR_RULE: GradingRule = { tolerance: 0.01, displayStep: 0.001 };
+export const MOIC_RULE: GradingRule = { tolerance: 0.1, displayStep: 0.01 };
 const SOLVED_DISPLAY_STEP = 0.1;
 
 export type AnswerStatus = 'correct' | 'incorrect' | 'unanswered';

@@ -1,6 +1,5 @@
-import { calculateLbo } from '@/domain/lbo/calculateLbo';
+import { calculateLbo, type LboResult } from '@/domain/lbo/calculateLbo';
 import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
-import type { LboProblem } from '@/domain/lbo/lboProblem';
 import type { ValueBridge } from '@/domain/lbo/model/valueBridge';
 import { isPikTranche } from '@/domain/lbo/tranches';
 import { formatChange, formatNumber } from '@/domain/numbers/formatNumber';
@@ -20,8 +19,12 @@ interface ValueChange {
   amount: number;
 }
 
-export function buildValueBridgeBars({ assumptions }: LboProblem): ValueBridgeBar[] {
-  const { sourcesAndUses, valueBridge } = calculateLbo(assumptions);
+/** A caller that already has the `result` of `assumptions` can pass it. */
+export function buildValueBridgeBars(
+  assumptions: LboAssumptions,
+  result: LboResult = calculateLbo(assumptions),
+): ValueBridgeBar[] {
+  const { sourcesAndUses, valueBridge } = result;
 
   let runningTotal = sourcesAndUses.entryEquity;
   const bars = [buildTotalBar('Equity in', runningTotal)];

@@ -3,7 +3,7 @@ import { buildValueBridgeBars } from '@/domain/lbo/solution/buildValueBridgeBars
 
 describe('buildValueBridgeBars', () => {
   it('links entry equity to exit equity', () => {
-    expect(buildValueBridgeBars(getPaperLbo('classic'))).toEqual([
+    expect(buildValueBridgeBars(getPaperLbo('classic').assumptions)).toEqual([
       { label: 'Equity in', kind: 'total', start: 0, end: 500, valueText: '500' },
       { label: 'EBITDA', kind: 'increase', start: 500, end: 1000, valueText: '+500' },
       { label: 'Multiple', kind: 'unchanged', start: 1000, end: 1000, valueText: '0' },
@@ -13,13 +13,13 @@ describe('buildValueBridgeBars', () => {
   });
 
   it('shows fees as a decrease', () => {
-    const bars = buildValueBridgeBars(getPaperLbo('growth-and-fees'));
+    const bars = buildValueBridgeBars(getPaperLbo('growth-and-fees').assumptions);
 
     expect(bars.at(-2)).toMatchObject({ label: 'Fees', kind: 'decrease', valueText: '−20' });
   });
 
   it('includes a dividend in the final total', () => {
-    const bars = buildValueBridgeBars(getPaperLbo('dividend-recap'));
+    const bars = buildValueBridgeBars(getPaperLbo('dividend-recap').assumptions);
 
     expect(bars.at(-1)).toMatchObject({ label: 'Total out', end: 1092.5 });
   });
