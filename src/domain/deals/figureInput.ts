@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { type NumberUnit, parseNumberInput } from '@/domain/numbers/parseNumberInput';
+import { createNumberSchema } from '@/domain/numbers/createNumberSchema';
+import { type NumberUnit } from '@/domain/numbers/parseNumberInput';
 import { roundToDecimals } from '@/domain/numbers/rounding';
 
 import { toDisplayedNumber } from './figure';
@@ -11,16 +12,9 @@ const MAX_MAGNITUDE = 1_000_000;
 
 /** Parses typed text into a figure, and an empty field into null. */
 export function createFigureSchema(unit: NumberUnit): z.ZodType<number | null, string> {
-  return z.string().transform((text, context) => {
-    const result = parseNumberInput(text, unit);
-    if (result.status === 'empty') return null;
-    if (result.status !== 'valid') {
-      context.addIssue(result.message);
-      return z.NEVER;
-    }
-    const limitError = findLimitError(result.value, unit);
+  return createNumberSchema(unit).superRefine((value, context) => {
+    const limitError = value === null ? null : findLimitError(value, unit);
     if (limitError !== null) context.addIssue(limitError);
-    return result.value;
   });
 }
 

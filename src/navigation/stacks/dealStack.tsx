@@ -1,3 +1,4 @@
+import { DealLboScreen } from '@/screens/deals/DealLboScreen';
 import { DealListScreen } from '@/screens/deals/DealListScreen';
 import { DealQuizScreen } from '@/screens/deals/DealQuizScreen';
 import { DealScreen } from '@/screens/deals/DealScreen';
@@ -31,5 +32,6 @@ export const dealScreens = (
     <RootStack.Screen name="NewDeal" component={NewDealScreen} />
     <RootStack.Screen name="EditDeal" component={EditDealScreen} />
     <RootStack.Screen name="DealQuiz" component={DealQuizScreen} />
+    <RootStack.Screen name="DealLbo" component={DealLboScreen} />
   </RootStack.Group>
 );

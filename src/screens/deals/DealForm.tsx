@@ -10,7 +10,8 @@ import { dealFormSchema, toDealFormValues } from '@/domain/deals/dealForm';
 
 import { ConfidentialityNotice } from './ConfidentialityNotice';
 import { FieldGrid } from './FieldGrid';
-import { getFigureFieldProps } from './getFigureFieldProps';
+import { SIGNED_KEYBOARD_PROPS } from './signedKeyboardProps';
+import { FormNumberField } from '../lbo/FormNumberField';
 import { FormNoteField } from '../shared/FormNoteField';
 import { FormScreen, type RecordFormProps } from '../shared/FormScreen';
 import { FormTextField } from '../shared/FormTextField';
@@ -24,7 +25,6 @@ export function DealForm({
     resolver: zodResolver(dealFormSchema),
   });
   const { control } = form;
-  const moneyProps = { control, ...getFigureFieldProps('money') };
 
   return (
     <FormScreen {...screenProps} form={form}>
@@ -53,15 +53,27 @@ export function DealForm({
         placeholder="Your side, and what you owned"
       />
       <FieldGrid>
-        <FormTextField {...moneyProps} name="revenue" label="Revenue" />
-        <FormTextField {...moneyProps} name="ebitda" label="EBITDA" />
-        <FormTextField {...moneyProps} name="enterpriseValue" label="Enterprise value" />
-        <FormTextField {...moneyProps} name="debt" label="Debt" />
-        <FormTextField
-          {...getFigureFieldProps('percent')}
+        <FormNumberField control={control} unit="money" name="revenue" label="Revenue" />
+        <FormNumberField
           control={control}
+          unit="money"
+          name="ebitda"
+          label="EBITDA"
+          {...SIGNED_KEYBOARD_PROPS}
+        />
+        <FormNumberField
+          control={control}
+          unit="money"
+          name="enterpriseValue"
+          label="Enterprise value"
+        />
+        <FormNumberField control={control} unit="money" name="debt" label="Debt" />
+        <FormNumberField
+          control={control}
+          unit="percent"
           name="growth"
           label="Revenue growth"
+          {...SIGNED_KEYBOARD_PROPS}
         />
       </FieldGrid>
       <FormNoteField

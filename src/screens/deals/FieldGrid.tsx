@@ -1,7 +1,6 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Row } from '@/components/Layout';
 import { spacing } from '@/theme/spacing';
 
 const MIN_FIELD_WIDTH = 132;
@@ -10,15 +9,15 @@ const MIN_FIELD_WIDTH = 132;
 export function FieldGrid({ children }: PropsWithChildren): ReactElement {
   const minWidth = MIN_FIELD_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
   return (
-    <Row align="flex-start" isWrapping style={styles.grid}>
+    <View style={styles.grid}>
       {Children.map(children, (field) => (
         <View style={[styles.cell, { minWidth }]}>{field}</View>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.lg },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xl },
   cell: { flexGrow: 1, flexBasis: '40%' },
 });

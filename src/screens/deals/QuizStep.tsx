@@ -2,13 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { HeroCard } from '@/components/HeroCard';
 import { HeroHeading } from '@/components/HeroHeading';
 import { Column, Row } from '@/components/Layout';
+import { MetricCards } from '@/components/MetricCards';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { TextButton } from '@/components/TextButton';
 import {
@@ -21,9 +19,9 @@ import {
 import { formatFigure } from '@/domain/deals/figure';
 import { useHaptics } from '@/hooks/useHaptics';
 
-import { getFigureFieldProps } from './getFigureFieldProps';
 import { getResponseBadge } from './getResponseBadge';
-import { FormTextField } from '../shared/FormTextField';
+import { SIGNED_KEYBOARD_PROPS } from './signedKeyboardProps';
+import { FormNumberField } from '../lbo/FormNumberField';
 
 interface QuizStepProps {
   header: ReactNode;
@@ -76,16 +74,22 @@ export function QuizStep({
         </Row>
       </HeroCard>
       {response ? (
-        <Card title={question.label}>
-          <Column gap="sm" align="flex-start" aria-live="polite">
-            <AppText variant="display">{formatFigure(question)}</AppText>
-            <Badge {...getResponseBadge(response)} />
-          </Column>
-        </Card>
+        <Column aria-live="polite">
+          <MetricCards
+            metrics={[
+              {
+                label: question.label,
+                value: formatFigure(question),
+                badge: getResponseBadge(response),
+              },
+            ]}
+          />
+        </Column>
       ) : (
         <Column gap="xs">
-          <FormTextField
-            {...getFigureFieldProps(question.unit)}
+          <FormNumberField
+            {...SIGNED_KEYBOARD_PROPS}
+            unit={question.unit}
             control={control}
             name="answer"
             label="Your answer"
