@@ -35,9 +35,13 @@ export const questionPaths: LinkPaths = {
   },
 };
 
+// A detached list can be hidden with `display: none`, as under Reduce Motion, which collapses its
+// rows and resets its scroll position.
+const SCREEN_OPTIONS = { detachPreviousScreen: false };
+
 // `getId` opens a new screen for new parameters, where an open one would keep its state.
 export const questionScreens = (
-  <RootStack.Group>
+  <RootStack.Group screenOptions={SCREEN_OPTIONS}>
     <RootStack.Screen
       name="Questions"
       component={QuestionListScreen}
