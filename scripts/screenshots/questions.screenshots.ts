@@ -34,7 +34,7 @@ test('the question list with progress', async ({ page }) => {
   await clickButton(page, 'Marked weak');
   await captureScreen(page, 'questions-weak');
   await clickButton(page, 'Show all');
-  await fillField(page, 'Search questions', 'management fee');
+  await fillField(page, 'Search questions', 'unitranche');
   await captureScreen(page, 'questions-search');
 });
 
