@@ -1,7 +1,22 @@
-import { type LinkPaths } from '../routes';
+import { LessonListScreen } from '@/screens/learn/LessonListScreen';
+import { LessonScreen } from '@/screens/learn/LessonScreen';
 
-export type LessonParamList = Record<never, never>;
+import { type LinkPaths, RootStack } from '../routes';
 
-export const lessonPaths: LinkPaths = {};
+export type LessonParamList = {
+  Lessons: { moduleId: string };
+  Lesson: { lessonId: string };
+};
 
-export const lessonScreens = <></>;
+export const lessonPaths: LinkPaths = { Lessons: 'modules/:moduleId', Lesson: 'lessons/:lessonId' };
+
+export const lessonScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Lessons" component={LessonListScreen} />
+    <RootStack.Screen
+      name="Lesson"
+      component={LessonScreen}
+      getId={({ params }) => params.lessonId}
+    />
+  </RootStack.Group>
+);

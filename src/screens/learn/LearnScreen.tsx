@@ -1,14 +1,40 @@
 import { type ReactElement } from 'react';
 
 import { LargeTitleBar } from '@/components/LargeTitleBar';
+import { ListGroup } from '@/components/ListGroup';
+import { Section } from '@/components/Section';
+import { isLessonComplete } from '@/domain/lessons/curriculumProgress';
+import { formatCount } from '@/domain/text/formatCount';
+import { type Curriculum, useCurriculum } from '@/hooks/useLessons';
 
+import { ContinueCard } from './ContinueCard';
+import { ModuleRow } from './ModuleRow';
 import { TodayStrip } from './TodayStrip';
 import { TabScrollScreen } from '../shared/TabScrollScreen';
 
-export function LearnScreen(): ReactElement {
+function getCaption({ modules, lessons }: Curriculum): string {
+  const completedCount = lessons.filter(isLessonComplete).length;
+  const lessonTotal = formatCount(lessons.length, 'lesson');
+  return completedCount === 0
+    ? `${lessonTotal} in ${formatCount(modules.length, 'module')}`
+    : `${completedCount} of ${lessonTotal} done`;
+}
+
+export function LearnScreen(): ReactElement | null {
+  const curriculum = useCurriculum();
+  if (!curriculum) return null;
+
   return (
-    <TabScrollScreen header={<LargeTitleBar title="Learn" caption="Your day at a glance" />}>
+    <TabScrollScreen header={<LargeTitleBar title="Learn" caption={getCaption(curriculum)} />}>
+      <ContinueCard curriculum={curriculum} />
       <TodayStrip />
+      <Section title="Curriculum">
+        <ListGroup>
+          {curriculum.modules.map((module) => (
+            <ModuleRow key={module.id} module={module} />
+          ))}
+        </ListGroup>
+      </Section>
     </TabScrollScreen>
   );
 }

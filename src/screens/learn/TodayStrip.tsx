@@ -5,11 +5,18 @@ import { useDueFollowUpCount } from '@/hooks/useAgenda';
 import { useFlashcardStatus } from '@/hooks/useFlashcards';
 import { useRootNavigation } from '@/navigation/routes';
 
+import { StartStreakRow } from '../shared/StartStreakRow';
+
 export function TodayStrip(): ReactElement | null {
   const navigation = useRootNavigation();
   const flashcards = useFlashcardStatus();
   const followUpCount = useDueFollowUpCount();
   if (!flashcards || followUpCount === undefined) return null;
+
+  const dueCardCount = flashcards.getDeckStatus().dueCards.length;
+  if (flashcards.streakDays === 0 && dueCardCount === 0 && followUpCount === 0) {
+    return <StartStreakRow />;
+  }
 
   return (
     <StatStrip
@@ -21,7 +28,7 @@ export function TodayStrip(): ReactElement | null {
         },
         {
           label: 'Cards due',
-          value: flashcards.getDeckStatus().dueCards.length,
+          value: dueCardCount,
           onPress: () => navigation.navigate('Flashcards'),
         },
         { label: 'Follow-ups', value: followUpCount, onPress: () => navigation.navigate('Agenda') },

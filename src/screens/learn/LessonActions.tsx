@@ -1,0 +1,68 @@
+import { type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Layout';
+import { useCanAccess } from '@/contexts/PremiumContext';
+import { isLessonComplete, type LessonStatus } from '@/domain/lessons/curriculumProgress';
+import { type Lesson } from '@/domain/lessons/lesson';
+import { useHaptics } from '@/hooks/useHaptics';
+import { useSetLessonCompletion } from '@/hooks/useLessons';
+import { useRootNavigation } from '@/navigation/routes';
+
+/** In a narrower window the two buttons share a row only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 375;
+
+export interface LessonActionsProps {
+  lesson: LessonStatus;
+  /** Undefined for the last lesson of the curriculum. */
+  nextLesson: Lesson | undefined;
+}
+
+export function LessonActions({ lesson, nextLesson }: LessonActionsProps): ReactElement {
+  const navigation = useRootNavigation();
+  const canAccess = useCanAccess();
+  const playFeedback = useHaptics();
+  const setLessonCompletion = useSetLessonCompletion();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const isComplete = isLessonComplete(lesson);
+  const completionIcon = isComplete ? 'checkmark-circle' : 'checkmark';
+  const nextIcon = nextLesson && canAccess(nextLesson) ? 'arrow-forward' : 'lock-closed';
+
+  async function toggleCompletion(): Promise<void> {
+    const { isSaved } = await setLessonCompletion({ lessonId: lesson.id, isComplete: !isComplete });
+    if (isSaved && !isComplete) playFeedback('success');
+  }
+
+  function openLesson(target: Lesson): void {
+    // A locked lesson opens above this one, so that closing the Paywall returns here.
+    if (canAccess(target)) navigation.replace('Lesson', { lessonId: target.id });
+    else navigation.navigate('Lesson', { lessonId: target.id });
+  }
+
+  return (
+    <Row gap="sm" isWrapping>
+      <Button
+        variant="secondary"
+        icon={hasIcons ? completionIcon : undefined}
+        label={isComplete ? 'Done · Undo' : 'Mark complete'}
+        onPress={toggleCompletion}
+        isFlexible
+      />
+      {nextLesson ? (
+        <Button
+          label="Next lesson"
+          trailingIcon={hasIcons ? nextIcon : undefined}
+          onPress={() => openLesson(nextLesson)}
+          isFlexible
+        />
+      ) : (
+        <Button
+          label="Back to Learn"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Learn' })}
+          isFlexible
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { type NativeScrollEvent, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Column } from '@/components/Layout';
+import { MarkdownText } from '@/components/MarkdownText';
+import { ProgressBar } from '@/components/ProgressBar';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { type ModuleStatus } from '@/domain/lessons/curriculumProgress';
+import { roundToDecimals } from '@/domain/numbers/rounding';
+import { spacing } from '@/theme/spacing';
+
+import { LessonActions, type LessonActionsProps } from './LessonActions';
+import { formatLessonCaption } from './lessonCaptions';
+import { LessonQuestions } from './LessonQuestions';
+import { ScreenHeader } from '../shared/ScreenHeader';
+
+/** Rounds to a whole percentage, so that most scroll events cause no render. */
+function getScrollProgress(event: NativeScrollEvent): number {
+  const maxOffset = event.contentSize.height - event.layoutMeasurement.height;
+  return maxOffset > 0 ? roundToDecimals(Math.max(0, event.contentOffset.y) / maxOffset, 2) : 1;
+}
+
+export function LessonReader({
+  module,
+  lesson,
+  nextLesson,
+}: LessonActionsProps & { module: ModuleStatus }): ReactElement {
+  const [readingProgress, setReadingProgress] = useState(0);
+
+  return (
+    <ScrollScreen
+      gap="lg"
+      header={
+        <>
+          <ScreenHeader title={module.title} />
+          <ProgressBar label="Reading progress" progress={readingProgress} />
+        </>
+      }
+      footer={<LessonActions lesson={lesson} nextLesson={nextLesson} />}
+      onScroll={(event) => setReadingProgress(getScrollProgress(event.nativeEvent))}
+    >
+      <Column gap="sm" style={styles.heading}>
+        <AppText variant="label" color="secondary">
+          {formatLessonCaption(lesson, module)}
+        </AppText>
+        <AppText variant="display" role="heading">
+          {lesson.title}
+        </AppText>
+      </Column>
+      <MarkdownText>{lesson.body}</MarkdownText>
+      <LessonQuestions questionIds={lesson.questionIds} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.sm },
+});
