@@ -43,3 +43,14 @@ export const caseStudySchema = z.discriminatedUnion('format', [
 
 export type CaseStudy = z.infer<typeof caseStudySchema>;
 export type AnswerKey = z.infer<typeof answerKeySchema>;
+export type ModelingCase = Exclude<CaseStudy, { format: 'memo' }>;
+type CaseFormat = CaseStudy['format'];
+
+/** In the order of the vault, which leads with the shortest cases. */
+export const CASE_FORMATS: readonly CaseFormat[] = ['simple', 'threeStatement', 'memo'];
+
+export const CASE_FORMAT_LABELS: Record<CaseFormat, string> = {
+  simple: 'Simple-form LBO',
+  threeStatement: 'Full 3-statement LBO',
+  memo: 'Investment memo',
+};

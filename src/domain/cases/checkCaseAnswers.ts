@@ -12,7 +12,10 @@ interface AnswerField {
   tolerance: number;
 }
 
-interface AnswerCheck {
+/** A figure that the candidate left blank is null or absent. */
+export type CaseAnswers = Partial<Record<keyof AnswerKey, number | null>>;
+
+export interface AnswerCheck {
   id: keyof AnswerKey;
   status: 'correct' | 'tooHigh' | 'tooLow' | 'unanswered';
   expectedText: string;
@@ -39,21 +42,25 @@ export function describeTolerance({ unit, tolerance }: AnswerField): string {
   return `Within ${UNIT_FORMATTERS[unit](tolerance).replace('%', ' points')}`;
 }
 
+export function formatExpectedAnswer(answerKey: AnswerKey, { id, unit }: AnswerField): string {
+  return UNIT_FORMATTERS[unit](answerKey[id]);
+}
+
 /** Compares `answers`, in the units of `answerKey`, and returns one check per answer field. */
-export function checkCaseAnswers(answerKey: AnswerKey, answers: Partial<AnswerKey>): AnswerCheck[] {
-  return ANSWER_FIELDS.map(({ id, unit, tolerance }) => ({
-    id,
-    status: getStatus(answers[id], answerKey[id], tolerance),
-    expectedText: UNIT_FORMATTERS[unit](answerKey[id]),
+export function checkCaseAnswers(answerKey: AnswerKey, answers: CaseAnswers): AnswerCheck[] {
+  return ANSWER_FIELDS.map((field) => ({
+    id: field.id,
+    status: getStatus(answers[field.id] ?? null, answerKey[field.id], field.tolerance),
+    expectedText: formatExpectedAnswer(answerKey, field),
   }));
 }
 
 function getStatus(
-  actual: number | undefined,
+  actual: number | null,
   expected: number,
   tolerance: number,
 ): AnswerCheck['status'] {
-  if (actual === undefined) return 'unanswered';
+  if (actual === null) return 'unanswered';
   if (isWithinTolerance(actual, expected, tolerance)) return 'correct';
   return actual > expected ? 'tooHigh' : 'tooLow';
 }
