@@ -3,6 +3,7 @@ export type FileProblem =
   | 'encoding'
   | 'noHeader'
   | 'noRows'
+  | 'secondTable'
   | 'tooLarge'
   | 'tooManyRows'
   | 'unbalancedQuote'

@@ -72,6 +72,20 @@ function isDataRow({ cells }: CsvRow, header: CsvRow): boolean {
   return cells.some((cell, index) => cell !== '' && cell !== header.cells[index]);
 }
 
+/** Lists the `rows` that repeat a name column of `header` and at least one more of its cells. */
+function listOtherHeaders(rows: readonly CsvRow[], header: CsvRow): CsvRow[] {
+  const headerCells = new Set(header.cells.filter(Boolean).map((cell) => cell.toLowerCase()));
+  return rows.filter(({ rowNumber, cells }) => {
+    const sharedCells = cells.filter((cell) => headerCells.has(cell.toLowerCase()));
+    const isGroupHeader = rowNumber === header.rowNumber - 1;
+    return (
+      !isGroupHeader &&
+      sharedCells.length > 1 &&
+      sharedCells.some((cell) => NAME_HEADER_KEYS.has(getLabelKey(cell)))
+    );
+  });
+}
+
 /** Reads the header and the data rows below it, or throws a `CsvFileError`. */
 export function readCsvTable(text: string): CsvTable {
   const { header, delimiter } = findHeader(text);
@@ -80,9 +94,13 @@ export function readCsvTable(text: string): CsvTable {
   const [quoteError] = errors;
   if (quoteError) throw new CsvFileError('unbalancedQuote', (quoteError.row ?? 0) + 1);
 
-  const rows = data
-    .map(toCsvRow)
-    .filter((row) => row.rowNumber > header.rowNumber && isDataRow(row, header));
+  const allRows = data.map(toCsvRow);
+  const titleRows = allRows.slice(0, header.rowNumber - 1);
+  const rows = allRows.slice(header.rowNumber).filter((row) => isDataRow(row, header));
+  const [otherHeader] = listOtherHeaders(titleRows.concat(rows), header);
+  if (otherHeader) {
+    throw new CsvFileError('secondTable', Math.max(otherHeader.rowNumber, header.rowNumber));
+  }
   if (rows.length === 0) throw new CsvFileError('noRows');
   if (rows.length > MAX_ROW_COUNT) throw new CsvFileError('tooManyRows');
   return { header, rows };

@@ -40,13 +40,8 @@ export function previewEntries(
 
     const firmKey = getFirmKey(entry);
     if (duplicateMessages.has(firmKey)) {
-      return createPreviewRow({
-        ...row,
-        status: 'duplicate',
-        message: duplicateMessages.get(firmKey),
-        // A directory firm has at most one entry, so only a custom firm can be added again.
-        entry: firmId === null ? entry : undefined,
-      });
+      const message = duplicateMessages.get(firmKey);
+      return createPreviewRow({ ...row, entry, message, status: 'duplicate' });
     }
 
     duplicateMessages.set(firmKey, `Same firm as row ${rowNumber}.`);

@@ -14,7 +14,7 @@ export interface ImportContext {
   headhunters: readonly Headhunter[];
 }
 
-/** A row of the file. It can be imported only if it has a `contact` or an `entry`. */
+/** A row of the file. Unless it is rejected, it has a `contact` or an `entry`. */
 export interface PreviewRow {
   id: string;
   rowNumber: number;
@@ -25,6 +25,11 @@ export interface PreviewRow {
   isPreselected: boolean;
   contact?: ContactValues;
   entry?: PipelineEntryValues;
+}
+
+/** A duplicate can be imported on request, except that a directory firm has at most one entry. */
+export function isSelectableRow({ status, entry }: PreviewRow): boolean {
+  return status === 'new' || (status === 'duplicate' && !entry?.firmId);
 }
 
 /** The id includes `status`, so a selection lapses when a new mapping changes the row's status. */

@@ -1,14 +1,13 @@
 import { type ReactElement, type ReactNode } from 'react';
 
-import { HeroCard } from '@/components/HeroCard';
-import { HeroHeading } from '@/components/HeroHeading';
-import { Row } from '@/components/Layout';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
 import { ProgressRow } from '@/components/ProgressRow';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { type ImportKind } from '@/domain/csv/csvFields';
 import { formatInteger } from '@/domain/text/formatCount';
 
-import { formatRecordCount } from './csvKinds';
+import { formatRecordCount, KIND_ICONS } from './csvKinds';
 
 interface ImportProgressProps {
   header: ReactNode;
@@ -24,21 +23,23 @@ export function ImportProgress({
   totalCount,
 }: ImportProgressProps): ReactElement {
   return (
-    <ScrollScreen header={header}>
-      <HeroCard>
-        <Row>
-          <HeroHeading
-            label="Importing"
-            title={formatRecordCount(totalCount, kind)}
-            caption="Keep Hurdle open. If it closes first, nothing is added."
+    <ScrollScreen
+      header={header}
+      footer={
+        <Card>
+          <ProgressRow
+            label="Import progress"
+            progress={savedCount / totalCount}
+            caption={`${formatInteger(savedCount)} of ${formatInteger(totalCount)}`}
           />
-        </Row>
-        <ProgressRow
-          label="Import progress"
-          progress={savedCount / totalCount}
-          caption={`${formatInteger(savedCount)} of ${formatInteger(totalCount)}`}
-        />
-      </HeroCard>
+        </Card>
+      }
+    >
+      <EmptyState
+        icon={KIND_ICONS[kind]}
+        title={`Importing ${formatRecordCount(totalCount, kind)}`}
+        message="Keep Hurdle open. If it closes first, nothing is added."
+      />
     </ScrollScreen>
   );
 }

@@ -16,7 +16,6 @@ import {
 } from '@/domain/csv/columnMapping';
 import { IMPORT_KINDS, type ImportKind } from '@/domain/csv/csvFields';
 import { formatCount } from '@/domain/text/formatCount';
-import { joinDetails } from '@/domain/text/joinDetails';
 
 import { ColumnMappingRow } from './ColumnMappingRow';
 import { KIND_LABELS } from './csvKinds';
@@ -43,6 +42,7 @@ export function ImportSettings({
   const hasNameColumn = columns.some((column) => isNameField(column.field));
   const isMappingVisible = isMappingExpanded || !hasNameColumn;
   const omittedColumns = columns.filter(isOmittedColumn);
+  const location = preview.headerRowNumber > 1 ? ` below row ${preview.headerRowNumber}` : '';
 
   function changeKind(newKind: ImportKind): void {
     if (newKind !== kind) onChange({ kind: newKind });
@@ -73,10 +73,7 @@ export function ImportSettings({
         <ListItem
           icon="document-text-outline"
           title={fileName}
-          subtitle={joinDetails(
-            formatCount(preview.rows.length, 'row'),
-            `Headers in row ${preview.headerRowNumber}`,
-          )}
+          subtitle={`${formatCount(preview.rows.length, 'row')}${location}`}
           maxLineCount={2}
           value="Change"
           trailingIcon={null}

@@ -24,7 +24,7 @@ const STATUS_LABELS: Record<RowStatus, string> = {
 
 const STATUS_HINTS: Record<RowStatus, string> = {
   new: 'Selected rows will be added.',
-  duplicate: "Skipped, and what you have isn't changed.",
+  duplicate: 'Skipped, notes included. What you have stays as it is.',
   rejected: 'Fix these in your file, then import it again.',
 };
 const LINKEDIN_HINT = 'People at directory firms start selected.';

@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { ListItem } from '@/components/ListItem';
 import { Touchable } from '@/components/Touchable';
 import { useCurrentTime } from '@/contexts/ClockContext';
-import { type PreviewRow } from '@/domain/csv/previewRow';
+import { isSelectableRow, type PreviewRow } from '@/domain/csv/previewRow';
 import { formatDateTime } from '@/domain/dates/formatDate';
 import { STAGE_LABELS } from '@/domain/pipeline/stage';
 import { joinDetails } from '@/domain/text/joinDetails';
@@ -38,16 +38,17 @@ function getLinkBadge({ contact, entry }: PreviewRow): BadgeProps | undefined {
 }
 
 export function PreviewListItem({ row, isSelected, onChange }: PreviewListItemProps): ReactElement {
-  const { title, message, contact, entry } = row;
+  const { title, message, entry } = row;
   const subtitle = formatSubtitle(row, useCurrentTime());
   const messageText = message !== undefined && (
     <AppText variant="caption" color={row.status === 'rejected' ? 'danger' : 'warning'}>
       {message}
     </AppText>
   );
-  if (!contact && !entry) {
+  const logo = entry && <FirmLogo name={title} firmId={entry.firmId} />;
+  if (!isSelectableRow(row)) {
     return (
-      <ListItem title={title} subtitle={subtitle} maxLineCount={2}>
+      <ListItem title={title} subtitle={subtitle} maxLineCount={2} leading={logo}>
         {messageText}
       </ListItem>
     );
@@ -66,7 +67,7 @@ export function PreviewListItem({ row, isSelected, onChange }: PreviewListItemPr
         subtitle={subtitle}
         maxLineCount={2}
         status={badge}
-        leading={entry ? <FirmLogo name={title} firmId={entry.firmId} /> : <Avatar name={title} />}
+        leading={logo ?? <Avatar name={title} />}
         trailing={
           <Icon
             name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}

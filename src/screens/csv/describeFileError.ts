@@ -37,6 +37,11 @@ export function describeFileError({ problem, rowNumber }: CsvFileError): {
         title: 'No rows under the headers',
         message: 'Check that you saved the sheet with your list on it.',
       };
+    case 'secondTable':
+      return {
+        title: `Row ${rowNumber} starts a second table`,
+        message: 'Save each table as its own file, and import them one by one.',
+      };
     case 'unbalancedQuote':
       return {
         title: `Row ${rowNumber} has a stray quotation mark`,

@@ -48,6 +48,16 @@ describe('a file that cannot be read', () => {
   it.each([
     ['no header', readImportFixture('no-header.csv'), 'noHeader'],
     ['one header word in a data row', 'Pat,CPI,Headhunter\nSam,TPG,VP', 'noHeader'],
+    [
+      'a wider table below',
+      'Name,Firm\nPat,KKR\nName,Firm,Role\nSam,TPG,VP',
+      'secondTable at rowNumber 3',
+    ],
+    [
+      'a reordered table below',
+      'Name,Firm\nPat,KKR\nFirm,Name\nTPG,Sam',
+      'secondTable at rowNumber 3',
+    ],
     ['no text', ' \n', 'empty'],
     ['only a header', 'Name,Firm\n', 'noRows'],
     ['NUL characters', 'N\0a\0m\0e\0', 'encoding'],
