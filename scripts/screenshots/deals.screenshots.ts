@@ -75,7 +75,10 @@ test('the LBO', async ({ page }) => {
   await captureScreen(page, 'deal-lbo-total-loss');
   await clickButton(page, 'Reset');
   await fillField(page, 'Interest rate', '20');
-  await page.getByText('These returns assume').evaluate((text) => text.scrollIntoView(false));
+  await page.keyboard.press('Enter');
+  await page
+    .getByText('These returns assume')
+    .evaluate((text) => text.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'deal-lbo-warning');
   await fillField(page, 'Debt / EBITDA', '12');
   await captureScreen(page, 'deal-lbo-invalid');
