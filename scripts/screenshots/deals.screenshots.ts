@@ -28,6 +28,7 @@ test('the first deal', async ({ page }) => {
 for (const data of ['empty', 'usual'] as const) {
   test(`the section on Practice with ${data} data`, async ({ page }) => {
     await openPreview(page, 'practice', { data });
+    await page.getByRole('heading', { name: 'Readiness' }).waitFor();
     await page
       .getByRole('heading', { name: 'My deals' })
       .evaluate((heading) => heading.scrollIntoView());
