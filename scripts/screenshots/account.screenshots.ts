@@ -8,11 +8,13 @@ import {
   getEmulatorPattern,
   waitUntilSynced,
 } from '../preview/accountPage';
+import { emulatePhone, SMALL_PHONE } from '../preview/emulatePhone';
 import { buildPreviewUrl, clickButton, openPreview } from '../preview/previewPage';
 
 test.describe.configure({ timeout: 300_000 });
 
 async function captureDataSection(page: Page, name: string): Promise<void> {
+  await emulatePhone(page, SMALL_PHONE);
   await page
     .getByRole('heading', { name: 'Your data' })
     .evaluate((heading) => heading.scrollIntoView());
@@ -95,6 +97,9 @@ test('an expired session, then another account', async ({ page }) => {
   await clickButton(page, /^Sync now/);
   await page.getByText("You've been signed out").waitFor();
   await captureScreen(page, 'session-ended');
+  await clickButton(page, 'Remove data');
+  await page.getByText('Remove your data?').waitFor();
+  await captureScreen(page, 'session-ended-removal');
   await clickButton(page, 'Keep data');
   await createAccount(page);
   await page.getByText('This is a different account').waitFor();

@@ -27,10 +27,10 @@ export function describeRemoval(
 export function describeFullDeletion(email: string | null, dealNames: string[]): string {
   const deals = dealNames.length > 0 ? `, and ${formatDeals(dealNames)}` : '';
   const account = email
-    ? `It also deletes the account ${email} and its backup.`
+    ? `It also deletes the account ${email}.`
     : 'If you have an account, sign in first to delete that too.';
   return [
     `This permanently deletes your pipeline, contacts, notes and progress${deals}. ${account}`,
-    "It doesn't end a subscription. Cancel that in the store where you bought it.",
+    "It doesn't end a subscription. Cancel that in the store.",
   ].join('\n\n');
 }

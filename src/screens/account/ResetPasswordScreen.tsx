@@ -68,7 +68,7 @@ export function ResetPasswordScreen({
         {failure ? (
           <FailureBanner title="Couldn't send the link" failure={failure} onRetry={submitForm} />
         ) : (
-          <AppText color="secondary">You will get an email with a link to set a new one.</AppText>
+          <AppText color="secondary">Get a link by email to set a new one.</AppText>
         )}
       </Column>
       <FormTextField

@@ -6,7 +6,6 @@ import { type PressHandler } from '@/components/Touchable';
 import { useCurrentTime } from '@/contexts/ClockContext';
 import { formatLastSync, formatSyncProgress, type SyncStatus } from '@/domain/sync/syncStatus';
 import { formatCount } from '@/domain/text/formatCount';
-import { joinDetails } from '@/domain/text/joinDetails';
 import { usePendingCount, useSyncStatus } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useNetwork';
 
@@ -19,7 +18,7 @@ interface SyncRowProps {
 
 function getBadge(status: SyncStatus, isOnline: boolean, hasPendingWork: boolean): BadgeProps {
   if (!isOnline) return { label: 'Offline', tone: 'warning' };
-  if (status.failure) return { label: 'Not synced', tone: 'danger' };
+  if (status.failure) return { label: 'Failed', tone: 'danger' };
   if (hasPendingWork || status.skippedCount > 0) return { label: 'Pending', tone: 'warning' };
   return { label: 'Up to date', tone: 'success' };
 }
@@ -46,13 +45,11 @@ export function SyncRow({ lastSyncAt, onPress }: SyncRowProps): ReactElement | n
       />
     );
   }
+  const pendingLine = pendingCount > 0 ? `\n${formatCount(pendingCount, 'change')} waiting` : '';
   return (
     <ListItem
       {...rowProps}
-      subtitle={joinDetails(
-        formatLastSync(lastSyncAt, now),
-        pendingCount > 0 && `${formatCount(pendingCount, 'change')} waiting`,
-      )}
+      subtitle={formatLastSync(lastSyncAt, now) + pendingLine}
       badge={getBadge(status, isOnline, pendingCount > 0 || lastSyncAt === null)}
     />
   );

@@ -86,18 +86,26 @@ export function useAccountRemoval(): AccountRemoval {
   }
 
   async function reportSessionEnd(reason: FailureReason): Promise<void> {
-    const isRemoval = await confirmAction({
+    const buttons = { cancelLabel: 'Keep data', isDestructive: true };
+    const isRequested = await confirmAction({
+      ...buttons,
       title: "You've been signed out",
+      message: `${FAILURE_MESSAGES[reason]} Your data is still on this phone.`,
+      confirmLabel: 'Remove data',
+    });
+    if (!isRequested) return;
+    // The first dialog opens unprompted, so a tap meant for the screen beneath can land on it.
+    const isConfirmed = await confirmAction({
+      ...buttons,
+      title: 'Remove your data?',
       message: describeRemoval(
-        `${FAILURE_MESSAGES[reason]} The data on this phone may be your only copy.`,
+        'This phone may hold the only copy.',
         'If you remove it',
         await readLocalOnlyData(),
       ),
-      confirmLabel: 'Remove data',
-      cancelLabel: 'Keep data',
-      isDestructive: true,
+      confirmLabel: 'Remove permanently',
     });
-    if (isRemoval) await signOut('remove');
+    if (isConfirmed) await signOut('remove');
   }
 
   async function confirmDeletion(email: string | null): Promise<void> {

@@ -19,7 +19,7 @@ export function useConfirmAccountSwitch(): ConfirmSwitch {
       ),
       actions: [
         { value: 'keep', label: 'Merge into this account' },
-        { value: 'remove', label: 'Replace data on this phone', variant: 'destructive' },
+        { value: 'remove', label: 'Replace phone data', variant: 'destructive' },
       ],
     });
 }

@@ -29,24 +29,31 @@ export function createAccountManager(environment: AccountEnvironment): AccountMa
   let status = IDLE_STATUS;
   let queuedSync: Promise<SyncStatus> | null = null;
 
-  function setStatus(changes: Partial<SyncStatus>): void {
-    status = { ...IDLE_STATUS, ...changes };
+  function setStatus(nextStatus: SyncStatus): void {
+    status = nextStatus;
     statusChanges.emit(status);
   }
 
   async function runQueuedSync(): Promise<SyncStatus> {
     queuedSync = null;
     try {
-      const skippedCount = await syncAccount(environment, (progress) => setStatus({ progress }));
-      setStatus({ skippedCount });
+      // The previous result stays during a retry, so that its message does not flicker.
+      const skippedCount = await syncAccount(environment, (progress) =>
+        setStatus({ ...status, progress }),
+      );
+      setStatus({ ...IDLE_STATUS, skippedCount });
     } catch (error) {
-      setStatus({ failure: getFailureReason(error) });
+      setStatus({ ...IDLE_STATUS, failure: getFailureReason(error) });
     }
     return status;
   }
 
   return {
-    signIn: (request) => enqueueTask(() => signIn(environment, request)),
+    signIn: (request) =>
+      enqueueTask(() => {
+        setStatus(IDLE_STATUS);
+        return signIn(environment, request);
+      }),
     signOut: (choice) => enqueueTask(() => signOut(environment, choice)),
     deleteAllData: () => enqueueTask(() => deleteAllData(environment)),
     async sendPasswordReset(email) {

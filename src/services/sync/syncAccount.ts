@@ -1,3 +1,4 @@
+import { markAllRowsDirty } from '@/database/repositories/syncRecordRepository';
 import { findSession, updateSyncState } from '@/database/repositories/syncStateRepository';
 import { getFailureReason, isSessionFailure } from '@/domain/account/CloudError';
 import { type SyncProgress } from '@/domain/sync/syncStatus';
@@ -31,7 +32,11 @@ export async function syncAccount(
     await database.write((context) => updateSyncState(context, { lastSyncAt: context.now }));
     return skippedCount;
   } catch (error) {
-    if (isSessionFailure(getFailureReason(error))) await signOut(environment, 'keep');
+    if (isSessionFailure(getFailureReason(error))) {
+      // The account may be gone, so no row can count as backed up in a later warning.
+      await database.write(markAllRowsDirty);
+      await signOut(environment, 'keep');
+    }
     throw error;
   } finally {
     // A sync that fails may already have stored some pages.

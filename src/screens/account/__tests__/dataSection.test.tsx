@@ -105,17 +105,39 @@ describe('the deletion dialog', () => {
 });
 
 describe('an account deleted on another device', () => {
-  it.each([
-    ['Keep data', 1],
-    ['Remove data', 0],
-  ])('signs out, and with "%s" leaves %i contacts', async (label, expectedCount) => {
-    const { cloud, database } = await renderAppWithCloud({ contacts: [buildContact()] });
-    await cloud.openAccount(EMAIL).deleteAccount();
-
+  async function syncAfterDeletion() {
+    const app = await renderAppWithCloud({
+      contacts: [buildContact()],
+      dealName: 'Project Falcon',
+    });
+    await app.cloud.openAccount(EMAIL).deleteAccount();
     await pressButton(/^Sync now/);
-    await pressButton(label);
+    return app;
+  }
+
+  it('signs out and can keep the data', async () => {
+    const { database } = await syncAfterDeletion();
+
+    await pressButton('Keep data');
 
     expect(screen.getByRole('button', { name: /^Sign in/ })).toBeOnTheScreen();
-    expect(await database.read(listContacts)).toHaveLength(expectedCount);
+    expect(await database.read(listContacts)).toHaveLength(1);
+  });
+
+  it('warns that a removal loses the records that had synced, and the deals', async () => {
+    await syncAfterDeletion();
+
+    await pressButton('Remove data');
+
+    expect(screen.getByText(/you lose 1 change .*\(Project Falcon\)/)).toBeOnTheScreen();
+  });
+
+  it('removes the data after a second confirmation', async () => {
+    const { database } = await syncAfterDeletion();
+
+    await pressButton('Remove data');
+    await pressButton('Remove permanently');
+
+    expect(await database.read(listContacts)).toEqual([]);
   });
 });
