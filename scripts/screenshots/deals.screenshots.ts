@@ -29,6 +29,8 @@ for (const data of ['empty', 'usual'] as const) {
   test(`the section on Practice with ${data} data`, async ({ page }) => {
     await openPreview(page, 'practice', { data });
     await page.getByRole('heading', { name: 'Readiness' }).waitFor();
+    // Scroll anchoring would move the section when the capture changes the phone size.
+    await page.addStyleTag({ content: '* { overflow-anchor: none }' });
     await page
       .getByRole('heading', { name: 'My deals' })
       .evaluate((heading) => heading.scrollIntoView());
