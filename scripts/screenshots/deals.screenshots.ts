@@ -1,6 +1,7 @@
 import { test } from '@playwright/test';
 
 import { captureScreen } from './captureScreen';
+import { emulatePhone, SMALL_PHONE } from '../preview/emulatePhone';
 import { clickButton, fillField, openPreview } from '../preview/previewPage';
 
 test('the first deal', async ({ page }) => {
@@ -29,8 +30,8 @@ for (const data of ['empty', 'usual'] as const) {
   test(`the section on Practice with ${data} data`, async ({ page }) => {
     await openPreview(page, 'practice', { data });
     await page.getByRole('heading', { name: 'Readiness' }).waitFor();
-    // Scroll anchoring would move the section when the capture changes the phone size.
-    await page.addStyleTag({ content: '* { overflow-anchor: none }' });
+    // The small phone needs the larger scroll offset, which a resize can only reduce.
+    await emulatePhone(page, SMALL_PHONE);
     await page
       .getByRole('heading', { name: 'My deals' })
       .evaluate((heading) => heading.scrollIntoView());
