@@ -10,6 +10,7 @@ import { createSeededRandom } from '@/domain/random/random';
 
 import { seedContacts } from './seedContacts';
 import { type SeedContext } from './SeedContext';
+import { seedDeals } from './seedDeals';
 import { seedLboAttempts } from './seedLboAttempts';
 import { seedPipeline } from './seedPipeline';
 import { seedStudyProgress } from './seedStudyProgress';
@@ -23,6 +24,7 @@ async function seedSampleData(context: SeedContext): Promise<void> {
   await seedContacts(context, await seedPipeline(context));
   await seedStudyProgress(context);
   await seedLboAttempts(context);
+  await seedDeals(context);
 }
 
 /** Replaces everything in `database`. The same `seed` gives the same records. */

@@ -7,7 +7,7 @@ import { type PipelineEntry } from '@/domain/pipeline/pipelineEntry';
 import { pickItem } from '@/domain/random/random';
 
 import { getSampleTime } from './getSampleTime';
-import { type SeedContext } from './SeedContext';
+import { type SampleOptions, type SeedContext } from './SeedContext';
 
 const USUAL_CONTACT_COUNT = 200;
 const OUTREACH_PER_CONTACT = 3;
@@ -55,7 +55,10 @@ const SUMMARIES = [
   'Said to come with one business I would buy, and the price I would pay.',
 ];
 
-function buildContacts({ random, scale }: SeedContext, entries: PipelineEntry[]): Contact[] {
+export function buildContacts(
+  { random, scale }: SampleOptions,
+  entries: PipelineEntry[],
+): Contact[] {
   const fixedContacts: Contact[] = [
     {
       ...EMPTY_CONTACT_VALUES,

@@ -17,7 +17,7 @@ import { pickItem, shuffleItems } from '@/domain/random/random';
 import { bundledContent } from '@/services/content/bundledContent';
 
 import { getSampleTime } from './getSampleTime';
-import { type SeedContext } from './SeedContext';
+import { type SampleOptions, type SeedContext } from './SeedContext';
 
 const USUAL_ENTRY_COUNT = 40;
 const RANDOM_STAGES: Stage[] = [
@@ -49,7 +49,7 @@ function getFixedEntries(now: number): Record<string, Partial<PipelineEntry>> {
   };
 }
 
-function buildEntries({ now, random, scale }: SeedContext): PipelineEntry[] {
+export function buildEntries({ now, random, scale }: SampleOptions): PipelineEntry[] {
   const fixedEntries = getFixedEntries(now);
   const isFixed = (firm: Firm): boolean => firm.id in fixedEntries;
   const directory = bundledContent.firms();

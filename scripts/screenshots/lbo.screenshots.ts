@@ -1,13 +1,10 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { captureScreen } from './captureScreen';
+import { scrollToHeading } from './scrollToHeading';
 import { clickButton, fillField, openPreview } from '../preview/previewPage';
 
 const PREMIUM_DATA = { data: 'usual', entitlement: 'active' } as const;
-
-function scrollToHeading(page: Page, name: string): Promise<void> {
-  return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
-}
 
 test('a first attempt that times out', async ({ page }) => {
   await openPreview(page, 'paper-lbos');

@@ -1,6 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
 import { captureScreen } from './captureScreen';
+import { scrollToHeading } from './scrollToHeading';
 import { answerMockQuestion } from '../preview/answerMockQuestion';
 import {
   clickButton,
@@ -20,10 +21,6 @@ const MOCK_QUESTION_IDS = [
 async function selectStatusFilter(page: Page, label: string): Promise<void> {
   await clickButton(page, 'Filter questions');
   await clickButton(page, label);
-}
-
-function scrollToHeading(page: Page, name: string): Promise<void> {
-  return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
 }
 
 test('the question list with progress', async ({ page }) => {

@@ -16,11 +16,9 @@ import { type LboProgress, listLboProgress } from '@/domain/lbo/attempts/lboProg
 
 import { type Mutation, useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
-import { useLboAttemptExpiry } from './useLboAttemptExpiry';
 
 /** Returns the attempts at prompts that are in the content, oldest first. */
 export function useLboAttempts(): LboAttempt[] | undefined {
-  useLboAttemptExpiry();
   const paperLbos = useContent('paperLbos');
   const attempts = useDatabaseQuery(['lboAttempts'], ['lboAttempts'], listLboAttempts);
 

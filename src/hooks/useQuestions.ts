@@ -1,7 +1,6 @@
-import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { useContent } from '@/contexts/ContentContext';
-import { useCanAccess } from '@/contexts/PremiumContext';
 import {
   getQuestionStatusById,
   type QuestionProgressChange,
@@ -12,9 +11,9 @@ import { getQuestionSearchDocument } from '@/domain/questions/getQuestionSearchD
 import { type Question } from '@/domain/questions/question';
 import { type GetQuestionStatus, UNSEEN_STATUS } from '@/domain/questions/questionStatus';
 
+import { useContentSearch } from './useContentSearch';
 import { type Mutation, useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
-import { useSearch } from './useSearch';
 
 /** Returns a function that gives the status of any question by its id. */
 export function useQuestionStatuses(): GetQuestionStatus | undefined {
@@ -30,12 +29,7 @@ export function useQuestionStatuses(): GetQuestionStatus | undefined {
  * The index depends only on the content and on Premium, never on progress.
  */
 export function useQuestionSearch(query: string): readonly Question[] {
-  const canAccess = useCanAccess();
-  const getDocument = useCallback(
-    (question: Question) => getQuestionSearchDocument(question, canAccess(question)),
-    [canAccess],
-  );
-  return useSearch(useContent('questions'), getDocument, query);
+  return useContentSearch(useContent('questions'), getQuestionSearchDocument, query);
 }
 
 export function useUpdateQuestionProgress(): Mutation<QuestionProgressChange> {

@@ -1,11 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { type StackNavigationOptions } from '@react-navigation/stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useColors } from '@/contexts/ThemeContext';
+import { useLboAttemptExpiry } from '@/hooks/useLboAttemptExpiry';
 import { useDeviceSettings } from '@/hooks/useSettings';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 
@@ -22,9 +23,17 @@ import { flashcardScreens } from './stacks/flashcardStack';
 import { lboScreens } from './stacks/lboStack';
 import { lessonScreens } from './stacks/lessonStack';
 import { meScreens } from './stacks/meStack';
+import { overviewScreens } from './stacks/overviewStack';
 import { pipelineScreens } from './stacks/pipelineStack';
 import { questionScreens } from './stacks/questionStack';
 import { TabNavigator } from './TabNavigator';
+
+const SCREEN_OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  // Under Reduce Motion a detached screen gets `display: none`, which resets its scroll position.
+  detachPreviousScreen: false,
+};
 
 export function RootNavigator(): ReactElement | null {
   const { getInitialUrl, subscribe } = useServices().linking;
@@ -32,6 +41,7 @@ export function RootNavigator(): ReactElement | null {
   const isOnboarded = useDeviceSettings()?.isOnboarded;
   const animation = useReducedMotion() ? 'none' : undefined;
   const [isReady, setIsReady] = useState(false);
+  useLboAttemptExpiry();
 
   const linking = useMemo(
     () => ({ ...linkingConfig, getInitialURL: getInitialUrl, subscribe }),
@@ -50,9 +60,7 @@ export function RootNavigator(): ReactElement | null {
   if (isOnboarded === undefined) return null;
   return (
     <NavigationContainer linking={linking} theme={theme} onReady={handleReady}>
-      <RootStack.Navigator
-        screenOptions={{ headerShown: false, cardStyle: styles.card, animation }}
-      >
+      <RootStack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
         {isOnboarded ? (
           <>
             <RootStack.Screen name="Tabs" component={TabNavigator} />
@@ -67,6 +75,7 @@ export function RootNavigator(): ReactElement | null {
             {lboScreens}
             {lessonScreens}
             {questionScreens}
+            {overviewScreens}
             {pipelineScreens}
           </>
         ) : (
@@ -77,7 +86,3 @@ export function RootNavigator(): ReactElement | null {
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flex: 1 },
-});

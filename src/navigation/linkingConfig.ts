@@ -11,6 +11,7 @@ import { flashcardPaths } from './stacks/flashcardStack';
 import { lboPaths } from './stacks/lboStack';
 import { lessonPaths } from './stacks/lessonStack';
 import { mePaths } from './stacks/meStack';
+import { overviewPaths } from './stacks/overviewStack';
 import { pipelinePaths } from './stacks/pipelineStack';
 import { questionPaths } from './stacks/questionStack';
 
@@ -40,6 +41,7 @@ export const linkingConfig: LinkingOptions<RootParamList> = {
       ...lboPaths,
       ...lessonPaths,
       ...questionPaths,
+      ...overviewPaths,
       ...pipelinePaths,
     },
   },

@@ -19,6 +19,7 @@ import { type FlashcardParamList } from './stacks/flashcardStack';
 import { type LboParamList } from './stacks/lboStack';
 import { type LessonParamList } from './stacks/lessonStack';
 import { type MeParamList } from './stacks/meStack';
+import { type OverviewParamList } from './stacks/overviewStack';
 import { type PipelineParamList } from './stacks/pipelineStack';
 import { type QuestionParamList } from './stacks/questionStack';
 
@@ -44,6 +45,7 @@ export type RootParamList = {
   LboParamList &
   LessonParamList &
   QuestionParamList &
+  OverviewParamList &
   PipelineParamList;
 
 export type ScreenProps<Name extends keyof RootParamList> = StackScreenProps<RootParamList, Name>;

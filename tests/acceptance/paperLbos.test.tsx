@@ -43,7 +43,7 @@ describe('the timer', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('07:42');
   });
 
-  it.each(['lbo-attempts/attempt', 'paper-lbos'])(
+  it.each(['lbo-attempts/attempt', 'paper-lbos', 'learn'])(
     'stores a timeout that passed while the app was closed, on a launch at %s',
     async (path) => {
       const { database, restartApp } = await renderApp({

@@ -18,6 +18,14 @@ export function indexById<Item extends { id: string }>(items: readonly Item[]): 
   return new Map(items.map((item) => [item.id, item]));
 }
 
+/** Moves the items that match to the front, keeping the order within both parts. */
+export function moveMatchesFirst<Item>(
+  items: readonly Item[],
+  isMatch: (item: Item) => boolean,
+): Item[] {
+  return [...items.filter(isMatch), ...items.filter((item) => !isMatch(item))];
+}
+
 export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
   const chunks: Item[][] = [];
   for (let start = 0; start < items.length; start += chunkSize) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { moveMatchesFirst } from '@/domain/collections/collections';
 import { contentIdSchema, contentTextSchema } from '@/domain/content/contentId';
 import { type SearchDocument } from '@/domain/search/createSearch';
 
@@ -55,11 +56,9 @@ export function getFirmSearchDocument(firm: Firm): SearchDocument {
   };
 }
 
-/** Moves the firms in `targetCategories` to the front, keeping the order within both parts. */
 export function sortTargetsFirst(
   firms: readonly Firm[],
   targetCategories: readonly FirmCategory[],
 ): Firm[] {
-  const isTarget = (firm: Firm): boolean => targetCategories.includes(firm.category);
-  return [...firms.filter(isTarget), ...firms.filter((firm) => !isTarget(firm))];
+  return moveMatchesFirst(firms, (firm) => targetCategories.includes(firm.category));
 }

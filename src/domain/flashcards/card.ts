@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { contentIdSchema, contentTextSchema } from '@/domain/content/contentId';
+import { type SearchDocument } from '@/domain/search/createSearch';
 
 export const DECKS = ['lbo', 'accounting', 'fit', 'markets'] as const;
 export type Deck = (typeof DECKS)[number];
@@ -21,6 +22,10 @@ export const cardSchema = z.object({
   free: z.boolean(),
 });
 export type Card = z.infer<typeof cardSchema>;
+
+export function getCardSearchDocument({ front, back }: Card): SearchDocument {
+  return { title: front, body: back };
+}
 
 export function splitCardBack(card: Card): { answer: string; explanation: string } {
   const [answer = '', ...paragraphs] = card.back.split('\n\n');

@@ -35,13 +35,9 @@ export const questionPaths: LinkPaths = {
   },
 };
 
-// A detached list can be hidden with `display: none`, as under Reduce Motion, which collapses its
-// rows and resets its scroll position.
-const SCREEN_OPTIONS = { detachPreviousScreen: false };
-
 // `getId` opens a new screen for new parameters, where an open one would keep its state.
 export const questionScreens = (
-  <RootStack.Group screenOptions={SCREEN_OPTIONS}>
+  <RootStack.Group>
     <RootStack.Screen
       name="Questions"
       component={QuestionListScreen}

@@ -2,6 +2,7 @@ import { type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
+import { type BadgeProps } from '@/components/Badge';
 import { ListItem } from '@/components/ListItem';
 import { type Contact } from '@/domain/contacts/contact';
 import { useRootNavigation } from '@/navigation/routes';
@@ -10,6 +11,7 @@ interface ContactRowProps {
   contact: Pick<Contact, 'id' | 'name'>;
   subtitle: string;
   value?: string;
+  status?: BadgeProps;
   /** What the contact last said. */
   excerpt?: string;
 }

@@ -4,6 +4,7 @@ import { EmptyCard } from '@/components/EmptyCard';
 import { ExpandableListGroup } from '@/components/ExpandableListGroup';
 import { Section } from '@/components/Section';
 import { useCurrentTime } from '@/contexts/ClockContext';
+import { moveMatchesFirst } from '@/domain/collections/collections';
 import { type EmployerFilter } from '@/domain/contacts/contactSummary';
 import { CHANNEL_LABELS, type Outreach } from '@/domain/contacts/outreach';
 import { formatDay } from '@/domain/dates/formatDate';
@@ -19,14 +20,19 @@ function formatLastOutreach(outreach: Outreach | null, now: number): string {
     : 'No outreach yet';
 }
 
+interface EmployerContactsProps {
+  company: string;
+  filter: EmployerFilter;
+  /** The contacts at the next event, who are listed first and marked. */
+  attendeeIds?: readonly string[];
+}
+
 /** The candidate's contacts at one firm or headhunter, each with the latest outreach. */
 export function EmployerContacts({
   company,
   filter,
-}: {
-  company: string;
-  filter: EmployerFilter;
-}): ReactElement | null {
+  attendeeIds = [],
+}: EmployerContactsProps): ReactElement | null {
   const navigation = useRootNavigation();
   const now = useCurrentTime();
   const contacts = useEmployerContacts(filter);
@@ -47,11 +53,16 @@ export function EmployerContacts({
         />
       ) : (
         <ExpandableListGroup>
-          {contacts.map((contact) => (
+          {moveMatchesFirst(contacts, ({ id }) => attendeeIds.includes(id)).map((contact) => (
             <ContactRow
               key={contact.id}
               contact={contact}
               subtitle={joinDetails(contact.role, formatLastOutreach(contact.lastOutreach, now))}
+              status={
+                attendeeIds.includes(contact.id)
+                  ? { label: 'Meeting next', tone: 'info' }
+                  : undefined
+              }
               excerpt={contact.lastOutreach?.summary}
             />
           ))}

@@ -1,11 +1,13 @@
 import { type ReactElement } from 'react';
 
+import { IconButton } from '@/components/IconButton';
 import { LargeTitleBar } from '@/components/LargeTitleBar';
 import { ListGroup } from '@/components/ListGroup';
 import { Section } from '@/components/Section';
 import { isLessonComplete } from '@/domain/lessons/curriculumProgress';
 import { formatCount } from '@/domain/text/formatCount';
 import { type Curriculum, useCurriculum } from '@/hooks/useLessons';
+import { useRootNavigation } from '@/navigation/routes';
 
 import { ContinueCard } from './ContinueCard';
 import { ModuleRow } from './ModuleRow';
@@ -21,11 +23,22 @@ function getCaption({ modules, lessons }: Curriculum): string {
 }
 
 export function LearnScreen(): ReactElement | null {
+  const navigation = useRootNavigation();
   const curriculum = useCurriculum();
   if (!curriculum) return null;
 
   return (
-    <TabScrollScreen header={<LargeTitleBar title="Learn" caption={getCaption(curriculum)} />}>
+    <TabScrollScreen
+      header={
+        <LargeTitleBar title="Learn" caption={getCaption(curriculum)}>
+          <IconButton
+            icon="search-outline"
+            label="Search"
+            onPress={() => navigation.navigate('Search')}
+          />
+        </LargeTitleBar>
+      }
+    >
       <ContinueCard curriculum={curriculum} />
       <TodayStrip />
       <Section title="Curriculum">

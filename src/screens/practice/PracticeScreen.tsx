@@ -5,8 +5,13 @@ import { Row } from '@/components/Layout';
 import { useCurrentTime } from '@/contexts/ClockContext';
 import { formatLongDate } from '@/domain/dates/formatDate';
 
+import { CasesTile } from '../cases/CasesTile';
+import { DealsSection } from '../deals/DealsSection';
 import { DailyGoalCard } from '../flashcards/DailyGoalCard';
 import { FlashcardsTile } from '../flashcards/FlashcardsTile';
+import { PaperLbosTile } from '../lbo/PaperLbosTile';
+import { QuestionsTile } from '../questions/QuestionsTile';
+import { ReadinessSection } from '../readiness/ReadinessSection';
 import { TabScrollScreen } from '../shared/TabScrollScreen';
 
 export function PracticeScreen(): ReactElement {
@@ -15,8 +20,13 @@ export function PracticeScreen(): ReactElement {
     <TabScrollScreen header={<LargeTitleBar title="Practice" caption={formatLongDate(now)} />}>
       <DailyGoalCard />
       <Row align="stretch" isWrapping>
+        <QuestionsTile />
+        <PaperLbosTile />
+        <CasesTile />
         <FlashcardsTile />
       </Row>
+      <ReadinessSection />
+      <DealsSection />
     </TabScrollScreen>
   );
 }

@@ -1,0 +1,27 @@
+import { type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { useContent } from '@/contexts/ContentContext';
+import { type ScreenProps } from '@/navigation/routes';
+
+import { FlashcardStep } from './FlashcardStep';
+import { AccessGate } from '../premium/AccessGate';
+import { RecordFallback } from '../shared/RecordFallback';
+import { ScreenHeader } from '../shared/ScreenHeader';
+
+/** Shows one card from a search. It changes no schedule and no count. */
+export function FlashcardScreen({ route, navigation }: ScreenProps<'Flashcard'>): ReactElement {
+  const card = useContent('cards').find(({ id }) => id === route.params.cardId);
+  if (!card) return <RecordFallback name="card" />;
+
+  return (
+    <AccessGate item={card}>
+      <FlashcardStep
+        key={card.id}
+        card={card}
+        header={<ScreenHeader title="Flashcard" />}
+        answerFooter={<Button label="Done" onPress={navigation.goBack} />}
+      />
+    </AccessGate>
+  );
+}
