@@ -1,5 +1,5 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/spacing';
@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { type PressHandler, Touchable } from './Touchable';
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   onPress: PressHandler;
   role?: 'button' | 'radio' | 'checkbox';
@@ -22,6 +22,7 @@ export function Chip({
   role = 'button',
   isSelected = false,
   icon,
+  onLayout,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'inverse' : 'neutral';
@@ -32,6 +33,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.touchTarget}
     >
       <View style={[styles.pill, isSelected && styles.selected]}>

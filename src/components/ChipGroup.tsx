@@ -1,5 +1,5 @@
-import { type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, spacing } from '@/theme/spacing';
 
@@ -18,6 +18,12 @@ export function ChipGroup<Value>({
   onChange,
   isScrollable = false,
 }: ChipGroupProps<Value>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({ x: nativeEvent.layout.x - SCREEN_MARGIN, animated: false });
+  }
+
   const chips = (
     <View
       role="radiogroup"
@@ -30,6 +36,7 @@ export function ChipGroup<Value>({
           role="radio"
           label={option.label}
           isSelected={option.value === value}
+          onLayout={option.value === value ? scrollToChip : undefined}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -39,6 +46,7 @@ export function ChipGroup<Value>({
   if (!isScrollable) return chips;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

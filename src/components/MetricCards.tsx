@@ -16,6 +16,8 @@ export interface Metric {
   label: string;
   value: string;
   badge: BadgeProps;
+  /** Replaces the card's text for a screen reader. */
+  description?: string;
 }
 
 /** Headline figures side by side, such as IRR and MOIC, each in a card with a badge below it. */
@@ -25,9 +27,9 @@ export function MetricCards({ metrics }: { metrics: readonly Metric[] }): ReactE
     metrics.length > 1 && metrics.some(({ value }) => value.length > MAX_DISPLAY_LENGTH);
   return (
     <Row align="stretch" isWrapping>
-      {metrics.map(({ label, value, badge }) => (
+      {metrics.map(({ label, value, badge, description }) => (
         <Card key={label} style={{ flexGrow: 1, flexBasis }}>
-          <Column accessible gap="xs" align="flex-start">
+          <Column accessible aria-label={description} gap="xs" align="flex-start">
             <AppText variant="label" color="secondary">
               {label}
             </AppText>

@@ -9,7 +9,7 @@ const COUNTER_THRESHOLD = 0.9;
 
 interface NoteFieldProps extends Pick<
   TextFieldProps,
-  'label' | 'placeholder' | 'error' | 'autoFocus'
+  'label' | 'placeholder' | 'error' | 'autoFocus' | 'hasFixedHeight'
 > {
   value: string;
   onChangeText: (text: string) => void;

@@ -12,6 +12,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   hint?: string;
   /** A unit or a button at the end of the field. */
   trailing?: ReactNode;
+  /** Keeps a multiline field at its initial height, for a field that shares the screen with the keyboard. */
+  hasFixedHeight?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -20,6 +22,7 @@ export function TextField({
   error,
   hint,
   trailing,
+  hasFixedHeight,
   onFocus,
   onBlur,
   ...inputProps
@@ -48,7 +51,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[inputStyles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            inputStyles.input,
+            inputProps.multiline && styles.multiline,
+            hasFixedHeight && styles.fixedHeight,
+          ]}
           {...inputProps}
         />
         {trailing}
@@ -59,4 +66,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 112, maxHeight: 240, lineHeight: 22, textAlignVertical: 'top' },
+  fixedHeight: { maxHeight: 112 },
 });

@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { getElapsedSeconds } from '@/domain/dates/getElapsedSeconds';
 
 import { type CaseProgress } from './caseProgress';
 
@@ -11,14 +11,13 @@ export interface TimerState {
   remainingSec: number;
 }
 
-/** A device clock that moves to before `timerStartedAt` adds no time. */
-function getElapsedSeconds({ timerStartedAt, elapsedSec }: CaseTimer, now: number): number {
+function getWorkedSeconds({ timerStartedAt, elapsedSec }: CaseTimer, now: number): number {
   if (timerStartedAt === null) return elapsedSec;
-  return elapsedSec + Math.max(0, differenceInSeconds(now, timerStartedAt));
+  return elapsedSec + getElapsedSeconds(timerStartedAt, now);
 }
 
 export function getTimerState(timer: CaseTimer, timeLimitSec: number, now: number): TimerState {
-  const remainingSec = Math.max(0, timeLimitSec - getElapsedSeconds(timer, now));
+  const remainingSec = Math.max(0, timeLimitSec - getWorkedSeconds(timer, now));
   if (remainingSec === 0) return { status: 'expired', remainingSec };
   if (timer.timerStartedAt !== null) return { status: 'running', remainingSec };
   return { status: timer.elapsedSec > 0 ? 'paused' : 'idle', remainingSec };
@@ -30,7 +29,7 @@ export function applyTimerAction(timer: CaseTimer, action: TimerAction, now: num
     case 'start':
       return { timerStartedAt: timer.timerStartedAt ?? now, elapsedSec: timer.elapsedSec };
     case 'pause':
-      return { timerStartedAt: null, elapsedSec: getElapsedSeconds(timer, now) };
+      return { timerStartedAt: null, elapsedSec: getWorkedSeconds(timer, now) };
     case 'reset':
       return { timerStartedAt: null, elapsedSec: 0 };
   }

@@ -8,7 +8,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = { æ: 'ae', đ: 'd', ł: 'l'
 export function tokenizeText(text: string): string[] {
   return text
     .toLowerCase()
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f.'’‘`]/g, '')
     .replace(/[æđłøß]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
     .replace(/&/g, ' and ')

@@ -18,7 +18,7 @@ import {
 } from '@/domain/cases/checkCaseAnswers';
 
 import { CheckSummary } from './CheckSummary';
-import { FormNumberField } from '../lbo/FormNumberField';
+import { FormNumberField } from '../shared/FormNumberField';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useLeaveConfirmation } from '../shared/useLeaveConfirmation';
 

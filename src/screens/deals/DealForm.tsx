@@ -11,8 +11,8 @@ import { dealFormSchema, toDealFormValues } from '@/domain/deals/dealForm';
 import { ConfidentialityNotice } from './ConfidentialityNotice';
 import { FieldGrid } from './FieldGrid';
 import { SIGNED_KEYBOARD_PROPS } from './signedKeyboardProps';
-import { FormNumberField } from '../lbo/FormNumberField';
 import { FormNoteField } from '../shared/FormNoteField';
+import { FormNumberField } from '../shared/FormNumberField';
 import { FormScreen, type RecordFormProps } from '../shared/FormScreen';
 import { FormTextField } from '../shared/FormTextField';
 

@@ -28,8 +28,8 @@ import { useSaveLboOverrides } from '@/hooks/useDeals';
 import { FieldGrid } from './FieldGrid';
 import { LboReturns } from './LboReturns';
 import { SIGNED_KEYBOARD_PROPS } from './signedKeyboardProps';
-import { FormNumberField } from '../lbo/FormNumberField';
 import { ValueBridgeChart } from '../lbo/ValueBridgeChart';
+import { FormNumberField } from '../shared/FormNumberField';
 import { FormScreen } from '../shared/FormScreen';
 
 /** Recalculates on every keystroke. Saving keeps the changed assumptions with the deal. */

@@ -21,7 +21,7 @@ import { useHaptics } from '@/hooks/useHaptics';
 
 import { getResponseBadge } from './getResponseBadge';
 import { SIGNED_KEYBOARD_PROPS } from './signedKeyboardProps';
-import { FormNumberField } from '../lbo/FormNumberField';
+import { FormNumberField } from '../shared/FormNumberField';
 
 interface QuizStepProps {
   header: ReactNode;

@@ -17,8 +17,8 @@ import { formatMultiple } from '@/domain/numbers/formatNumber';
 import { formatCount } from '@/domain/text/formatCount';
 import { useSaveLboAnswers } from '@/hooks/useLboAttempts';
 
-import { FormNumberField } from './FormNumberField';
 import { ScratchNotesCard } from './ScratchNotesCard';
+import { FormNumberField } from '../shared/FormNumberField';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useLeaveConfirmation } from '../shared/useLeaveConfirmation';
 

@@ -11,8 +11,8 @@ import { type CheckpointAmounts } from '@/domain/lbo/attempts/findMistake';
 import { type CheckpointInputs } from '@/domain/lbo/attempts/formSchemas';
 import { type LboAttempt } from '@/domain/lbo/attempts/lboAttempt';
 
-import { FormNumberField } from './FormNumberField';
 import { ScratchNotesCard } from './ScratchNotesCard';
+import { FormNumberField } from '../shared/FormNumberField';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
 interface MistakeFormProps {

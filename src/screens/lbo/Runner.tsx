@@ -49,7 +49,13 @@ export function Runner({ attempt }: { attempt: LboAttempt }): ReactElement {
 
   const footer = isEditingNotes ? (
     <>
-      <NoteField {...notes} label="Scratch notes" placeholder="Price, debt, equity…" autoFocus />
+      <NoteField
+        {...notes}
+        label="Scratch notes"
+        placeholder="Price, debt, equity…"
+        autoFocus
+        hasFixedHeight
+      />
       {!isKeyboardVisible && <Button label="Submit" onPress={() => finishAttempt(attempt.id)} />}
     </>
   ) : (

@@ -3,16 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { Card } from '@/components/Card';
-import { IconCircle } from '@/components/IconCircle';
-import { ListGroup } from '@/components/ListGroup';
-import { ListItem } from '@/components/ListItem';
 import { useToday } from '@/contexts/ClockContext';
 import { useColors } from '@/contexts/ThemeContext';
 import { sumBy } from '@/domain/collections/collections';
 import { buildActivityWeeks } from '@/domain/flashcards/buildActivityWeeks';
 import { formatCount } from '@/domain/text/formatCount';
 import { type FlashcardStatus } from '@/hooks/useFlashcards';
-import { useRootNavigation } from '@/navigation/routes';
+
+import { StartStreakRow } from '../shared/StartStreakRow';
 
 const WEEK_COUNT = 22;
 const CELL_SIZE = 11;
@@ -26,23 +24,11 @@ export function StudyActivity({
   reviewCounts,
   dailyGoal,
 }: Pick<FlashcardStatus, 'reviewCounts' | 'dailyGoal'>): ReactElement {
-  const navigation = useRootNavigation();
   const colors = useColors();
   const weeks = buildActivityWeeks(reviewCounts, useToday(), WEEK_COUNT);
   const activeDayCounts = weeks.flat().filter((count) => count > 0);
 
-  if (activeDayCounts.length === 0) {
-    return (
-      <ListGroup>
-        <ListItem
-          leading={<IconCircle icon="flame-outline" tone="success" />}
-          title="Review today's cards"
-          subtitle="Each day you study will show here."
-          onPress={() => navigation.navigate('Review')}
-        />
-      </ListGroup>
-    );
-  }
+  if (activeDayCounts.length === 0) return <StartStreakRow />;
 
   return (
     <Card

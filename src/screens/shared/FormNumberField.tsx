@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { type TextFieldProps } from '@/components/TextField';
 import { type NumberUnit } from '@/domain/numbers/parseNumberInput';
 
-import { FormTextField, type TextControlProps } from '../shared/FormTextField';
+import { FormTextField, type TextControlProps } from './FormTextField';
 
 const UNIT_SYMBOLS: Record<NumberUnit, string> = { money: '$M', percent: '%', multiple: 'x' };
 
