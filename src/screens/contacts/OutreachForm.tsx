@@ -2,8 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { ChipGroup } from '@/components/ChipGroup';
-import { Field } from '@/components/Field';
 import { toOptions } from '@/components/options';
 import { SelectField } from '@/components/SelectField';
 import { useCurrentTime } from '@/contexts/ClockContext';
@@ -18,6 +16,7 @@ import { formatDay } from '@/domain/dates/formatDate';
 import { useDatePicker } from '@/hooks/useDatePicker';
 
 import { FollowUpField } from '../shared/FollowUpField';
+import { FormChipField } from '../shared/FormChipField';
 import { FormNoteField } from '../shared/FormNoteField';
 import { FormScreen, type RecordFormProps } from '../shared/FormScreen';
 
@@ -42,20 +41,7 @@ export function OutreachForm({
 
   return (
     <FormScreen form={form} {...screenProps}>
-      <Controller
-        control={control}
-        name="channel"
-        render={({ field }) => (
-          <Field label="Channel">
-            <ChipGroup
-              label="Channel"
-              options={CHANNEL_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
-        )}
-      />
+      <FormChipField control={control} name="channel" label="Channel" options={CHANNEL_OPTIONS} />
       <Controller
         control={control}
         name="date"

@@ -1,9 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
-import { ChipGroup } from '@/components/ChipGroup';
-import { Field } from '@/components/Field';
 import { toOptions } from '@/components/options';
 import { type DealValues, VERDICT_LABELS, VERDICTS } from '@/domain/deals/deal';
 import { dealFormSchema, toDealFormValues } from '@/domain/deals/dealForm';
@@ -11,6 +9,7 @@ import { dealFormSchema, toDealFormValues } from '@/domain/deals/dealForm';
 import { ConfidentialityNotice } from './ConfidentialityNotice';
 import { FieldGrid } from './FieldGrid';
 import { SIGNED_KEYBOARD_PROPS } from './signedKeyboardProps';
+import { FormChipField } from '../shared/FormChipField';
 import { FormNoteField } from '../shared/FormNoteField';
 import { FormNumberField } from '../shared/FormNumberField';
 import { FormScreen, type RecordFormProps } from '../shared/FormScreen';
@@ -88,19 +87,11 @@ export function DealForm({
         label="Risks"
         placeholder="What could go wrong, and what limits it"
       />
-      <Controller
+      <FormChipField
         control={control}
         name="verdict"
-        render={({ field }) => (
-          <Field label="Would you invest?">
-            <ChipGroup
-              label="Would you invest?"
-              options={toOptions(VERDICTS, VERDICT_LABELS)}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
-        )}
+        label="Would you invest?"
+        options={toOptions(VERDICTS, VERDICT_LABELS)}
       />
       <FormNoteField
         control={control}

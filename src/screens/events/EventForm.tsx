@@ -2,8 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
-import { ChipGroup } from '@/components/ChipGroup';
-import { Field } from '@/components/Field';
 import { toOptions } from '@/components/options';
 import { formatMinutes } from '@/domain/dates/formatDuration';
 import {
@@ -16,6 +14,7 @@ import {
 import { AttendeeField } from './AttendeeField';
 import { OverlapBanner } from './OverlapBanner';
 import { DateTimeField } from '../shared/DateTimeField';
+import { FormChipField } from '../shared/FormChipField';
 import { FormScreen, type RecordFormProps } from '../shared/FormScreen';
 import { FormTextField } from '../shared/FormTextField';
 import { OptionField } from '../shared/OptionField';
@@ -42,20 +41,7 @@ export function EventForm({
 
   return (
     <FormScreen form={form} {...screenProps}>
-      <Controller
-        control={control}
-        name="kind"
-        render={({ field }) => (
-          <Field label="Kind">
-            <ChipGroup
-              label="Kind"
-              options={KIND_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
-        )}
-      />
+      <FormChipField control={control} name="kind" label="Kind" options={KIND_OPTIONS} />
       <Controller
         control={control}
         name="startsAt"
