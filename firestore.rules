@@ -17,14 +17,6 @@ service cloud.firestore {
     }
 
     match /users/{uid} {
-      function getCounterPath() {
-        return /databases/$(database)/documents/users/$(uid);
-      }
-
-      function getNextRevision() {
-        return exists(getCounterPath()) ? get(getCounterPath()).data.revision + 1 : 1;
-      }
-
       allow get: if isOwner(uid);
       allow create, update: if isOwner(uid)
         && request.resource.data.keys().hasOnly(['revision'])
@@ -35,22 +27,27 @@ service cloud.firestore {
       match /{collection}/{documentId} {
         allow read: if isOwner(uid)
           && collection in ['pipeline', 'contacts', 'outreach', 'progress', 'settings'];
-        // A record is accepted only in a batch that also increments the counter.
         allow create, update: if isOwner(uid)
-          && request.resource.data.revision == getNextRevision()
-          && request.resource.data.revision == getAfter(getCounterPath()).data.revision
-          && (resource == null || request.resource.data.updatedAt >= resource.data.updatedAt)
-          && hasValidMetadata(request.resource.data, documentId)
-          && hasValidFields(request.resource.data, collection + '/' + request.resource.data.type);
+          && isNextRevision(request.resource.data.revision,
+            /databases/$(database)/documents/users/$(uid))
+          && isValidRecord(request.resource.data, collection, documentId);
       }
     }
 
-    function hasValidMetadata(data, documentId) {
+    // True only in a batch that also increments the counter to `revision`.
+    function isNextRevision(revision, counterPath) {
+      return revision == getAfter(counterPath).data.revision
+        && (!exists(counterPath) || revision > get(counterPath).data.revision);
+    }
+
+    function isValidRecord(data, collection, documentId) {
       return isId(data.id)
         && documentId == data.type + '_' + data.id
         && data.revision is int
+        && data.deleted is bool
         && data.updatedAt is int
-        && data.deleted is bool;
+        && (resource == null || data.updatedAt >= resource.data.updatedAt)
+        && hasValidFields(data, collection + '/' + data.type);
     }
 
     function hasValidFields(data, typePath) {
@@ -73,13 +70,12 @@ service cloud.firestore {
       return data.keys().hasOnly(fields.concat(['type', 'id', 'revision', 'updatedAt', 'deleted']));
     }
 
-    function isText(value, maxLength) { return value is string && value.size() <= maxLength; }
-    function isDay(value) { return isText(value, 10); }
-    function isEnumValue(value) { return isText(value, 30); }
-    function isName(value) { return isText(value, 80); }
-    function isId(value) { return isText(value, 200); }
-    function isLine(value) { return isText(value, 300); }
-    function isNote(value) { return isText(value, 20000); }
+    function isDay(value) { return value is string && value.size() <= 10; }
+    function isEnumValue(value) { return value is string && value.size() <= 30; }
+    function isName(value) { return value is string && value.size() <= 80; }
+    function isId(value) { return value is string && value.size() <= 200; }
+    function isLine(value) { return value is string && value.size() <= 300; }
+    function isNote(value) { return value is string && value.size() <= 20000; }
     function isOptionalId(value) { return value == null || isId(value); }
     function isOptionalInt(value) { return value == null || value is int; }
     function isOptionalNumber(value) { return value == null || value is number; }
@@ -190,7 +186,7 @@ service cloud.firestore {
           'durationSec', 'timedOut', 'isAnswered', 'answerIrr', 'answerMoic', 'answerSolved',
           'selfGrade', 'notes'])
         && isId(data.lboId)
-        && isText(data.problem, 5000)
+        && data.problem is string && data.problem.size() <= 5000
         && data.isVariant is bool
         && data.startedAt is int
         && data.finishedAt is int

@@ -102,7 +102,7 @@ test('an expired session, then another account', async ({ page }) => {
   await captureScreen(page, 'session-ended-removal');
   await clickButton(page, 'Keep data');
   await createAccount(page);
-  await page.getByText('This is a different account').waitFor();
+  await page.getByText('Different account').waitFor();
   await captureScreen(page, 'account-switch');
 });
 

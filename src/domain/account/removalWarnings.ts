@@ -18,7 +18,7 @@ export function describeRemoval(
 ): string {
   const losses: string[] = [];
   if (pendingCount > 0) losses.push(`${formatCount(pendingCount, 'change')} not yet synced`);
-  if (dealNames.length > 0) losses.push(`${formatDeals(dealNames)}, which Hurdle never backs up`);
+  if (dealNames.length > 0) losses.push(formatDeals(dealNames));
   if (losses.length === 0) return introduction;
   return `${introduction}\n\n${condition}, you lose ${losses.join(' and ')}.`;
 }

@@ -3,7 +3,8 @@ import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import { type FailureReason } from '@/domain/account/CloudError';
 import { toCalendarDay } from '@/domain/dates/calendarDay';
 import { formatDate, formatTime } from '@/domain/dates/formatDate';
-import { formatCount, formatInteger } from '@/domain/text/formatCount';
+import { formatNumber } from '@/domain/numbers/formatNumber';
+import { formatCount } from '@/domain/text/formatCount';
 
 export type SyncProgress =
   | { phase: 'checking' }
@@ -28,7 +29,7 @@ export function formatSyncProgress(progress: SyncProgress): string {
     case 'pulling':
       return `Received ${formatCount(progress.recordCount, 'change')}…`;
     case 'pushing':
-      return `Sent ${formatInteger(progress.recordCount)} of ${formatCount(progress.totalCount, 'change')}…`;
+      return `Sent ${formatNumber(progress.recordCount)} of ${formatCount(progress.totalCount, 'change')}…`;
   }
 }
 

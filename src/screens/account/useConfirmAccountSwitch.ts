@@ -11,9 +11,9 @@ export function useConfirmAccountSwitch(): ConfirmSwitch {
 
   return async (previousEmail, email) =>
     showDialog<LocalDataChoice>({
-      title: 'This is a different account',
+      title: 'Different account',
       message: describeRemoval(
-        `The data on this phone came from ${previousEmail}. Merge it into ${email}, or replace it with that account's data.`,
+        `This phone has data from ${previousEmail}. Merge it into ${email}, or replace it.`,
         'If you replace it',
         await readLocalOnlyData(),
       ),

@@ -58,8 +58,8 @@ export async function pullChanges(
     reportProgress({ phase: 'pulling', recordCount });
   }
 
-  for (const collection of COLLECTIONS) {
-    await remote.readChanges(collection, cursor ?? 0, mergePage);
+  if (revision > 0) {
+    for (const name of COLLECTIONS) await remote.readChanges(name, cursor ?? 0, mergePage);
   }
   await database.write((context) =>
     saveCheckpoint(context, { cursor: revision, unreadableDocumentIds: [...unreadableIds] }),

@@ -10,6 +10,6 @@ it('names the unsynced changes and every deal', () => {
   expect(
     describeRemoval('Sign out?', 'If so', { pendingCount: 3, dealNames: ['Atlas', 'Falcon'] }),
   ).toBe(
-    'Sign out?\n\nIf so, you lose 3 changes not yet synced and 2 deal sheets (Atlas, Falcon), which Hurdle never backs up.',
+    'Sign out?\n\nIf so, you lose 3 changes not yet synced and 2 deal sheets (Atlas, Falcon).',
   );
 });
