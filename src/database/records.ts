@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { type SQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { splitIntoChunks } from '@/domain/collections/collections';
+import { rebaseEdit, type RecordEdit } from '@/domain/sync/rebaseEdit';
 
 import { type ReadContext, type WriteContext } from './Database';
 import { type mergeableRecordColumns, type recordColumns } from './schema/recordColumns';
@@ -61,6 +62,16 @@ export async function findRecord<Table extends RecordTable>(
 ): Promise<RecordFields<Table> | null> {
   const [record] = await listRecords(context, table, { where: eq(table.id, id) });
   return record ?? null;
+}
+
+/** Returns the stored record with `edit` applied. A record deleted meanwhile is restored. */
+export async function getEditedRecord<Table extends RecordTable>(
+  context: ReadContext,
+  table: Table,
+  edit: RecordEdit<RecordFields<Table> & { id: string }>,
+): Promise<RecordFields<Table>> {
+  const current = await findRecord(context, table, edit.original.id);
+  return rebaseEdit<RecordFields<Table>>(edit, current ?? edit.original);
 }
 
 /** Inserts `records` as local edits. An existing row or tombstone with the same id is replaced. */

@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { mergeNotes } from '@/domain/text/mergeNotes';
+
 import { type Mutation } from './useDatabaseMutation';
 import { useLifecycleEvent } from './useLifecycleEvent';
 
@@ -19,6 +21,7 @@ export function useAutosavedText(storedText: string, saveText: Mutation<string>)
   const [draft, setDraft] = useState<string | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const unsavedTextRef = useRef<string | null>(null);
+  const submittedTextsRef = useRef<string[]>([]);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   async function flushDraft(): Promise<void> {
@@ -26,10 +29,24 @@ export function useAutosavedText(storedText: string, saveText: Mutation<string>)
     timerRef.current = undefined;
     const text = unsavedTextRef.current;
     if (text === null) return;
+    submittedTextsRef.current.push(text);
     const { isSaved } = await saveText(text);
     if (isSaved && unsavedTextRef.current === text) unsavedTextRef.current = null;
     setHasFailed(!isSaved);
   }
+
+  // Stored text that this field did not submit came from a sync, and the draft must not erase it.
+  const handleStoredText = useEffectEvent((text: string) => {
+    const submittedIndex = submittedTextsRef.current.indexOf(text);
+    if (submittedIndex >= 0) {
+      submittedTextsRef.current.splice(0, submittedIndex + 1);
+      return;
+    }
+    const unsavedText = unsavedTextRef.current;
+    unsavedTextRef.current = unsavedText === null ? null : mergeNotes(text, unsavedText);
+    setDraft(unsavedTextRef.current);
+  });
+  useEffect(() => handleStoredText(storedText), [storedText]);
 
   const handleUnmount = useEffectEvent(flushDraft);
   useEffect(() => () => void handleUnmount(), []);

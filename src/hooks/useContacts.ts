@@ -3,7 +3,12 @@ import {
   listContactSummaries,
   listEmployerContacts,
 } from '@/database/repositories/contactListRepository';
-import { deleteContact, findContact, saveContact } from '@/database/repositories/contactRepository';
+import {
+  deleteContact,
+  findContact,
+  saveContact,
+  updateContact,
+} from '@/database/repositories/contactRepository';
 import { type Contact, type ContactValues } from '@/domain/contacts/contact';
 import {
   type ContactActivity,
@@ -12,6 +17,7 @@ import {
   getEntryFilter,
 } from '@/domain/contacts/contactSummary';
 import { type PipelineEntry } from '@/domain/pipeline/pipelineEntry';
+import { type RecordEdit } from '@/domain/sync/rebaseEdit';
 
 import { type Mutation, useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery, useDatabaseSnapshot } from './useDatabaseQuery';
@@ -44,8 +50,12 @@ export function useContactSnapshot(id: string): Contact | null | undefined {
   return useDatabaseSnapshot((context) => findContact(context, id));
 }
 
-export function useSaveContact(): Mutation<ContactValues & { id?: string }, string> {
+export function useAddContact(): Mutation<ContactValues, string> {
   return useDatabaseMutation(['contacts'], saveContact);
+}
+
+export function useUpdateContact(): Mutation<RecordEdit<Contact>> {
+  return useDatabaseMutation(['contacts'], updateContact);
 }
 
 export function useDeleteContact(): Mutation<string> {

@@ -4,8 +4,10 @@ import {
   listEntryEvents,
   saveDebrief,
   saveEvent,
+  updateEvent,
 } from '@/database/repositories/eventRepository';
 import { type InterviewEvent, type InterviewEventValues } from '@/domain/events/interviewEvent';
+import { type RecordEdit } from '@/domain/sync/rebaseEdit';
 
 import { type Mutation, useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery, useDatabaseSnapshot } from './useDatabaseQuery';
@@ -24,8 +26,12 @@ export function useEventSnapshot(id: string): InterviewEvent | null | undefined 
   return useDatabaseSnapshot((context) => findEvent(context, id));
 }
 
-export function useSaveEvent(): Mutation<InterviewEventValues & { id?: string }> {
+export function useAddEvent(): Mutation<InterviewEventValues> {
   return useDatabaseMutation(['events'], saveEvent);
+}
+
+export function useUpdateEvent(): Mutation<RecordEdit<InterviewEvent>> {
+  return useDatabaseMutation(['events'], updateEvent);
 }
 
 export function useSaveDebrief(id: string): Mutation<string> {

@@ -3,8 +3,10 @@ import {
   findOutreach,
   listContactOutreach,
   saveOutreach,
+  updateOutreach,
 } from '@/database/repositories/outreachRepository';
 import { type Outreach, type OutreachValues } from '@/domain/contacts/outreach';
+import { type RecordEdit } from '@/domain/sync/rebaseEdit';
 
 import { type Mutation, useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery, useDatabaseSnapshot } from './useDatabaseQuery';
@@ -19,8 +21,12 @@ export function useOutreachSnapshot(id: string): Outreach | null | undefined {
   return useDatabaseSnapshot((context) => findOutreach(context, id));
 }
 
-export function useSaveOutreach(): Mutation<OutreachValues & { id?: string }> {
+export function useAddOutreach(): Mutation<OutreachValues> {
   return useDatabaseMutation(['contacts'], saveOutreach);
+}
+
+export function useUpdateOutreach(): Mutation<RecordEdit<Outreach>> {
+  return useDatabaseMutation(['contacts'], updateOutreach);
 }
 
 export function useDeleteOutreach(): Mutation<string> {

@@ -9,12 +9,13 @@ import {
   deletePipelineEntry,
   findPipelineEntry,
   movePipelineEntry,
-  savePipelineEntry,
+  updatePipelineEntry,
 } from '@/database/repositories/pipelineRepository';
 import { createFirmMatcher } from '@/domain/firms/createFirmMatcher';
 import { type EntrySummary } from '@/domain/pipeline/entrySummary';
 import { type PipelineEntry, type PipelineEntryValues } from '@/domain/pipeline/pipelineEntry';
 import { type EntryMove } from '@/domain/pipeline/pipelineRows';
+import { type RecordEdit } from '@/domain/sync/rebaseEdit';
 
 import { type Mutation, useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery, useDatabaseSnapshot } from './useDatabaseQuery';
@@ -56,8 +57,8 @@ export function useAddEntry(): Mutation<PipelineEntryValues, string> {
   });
 }
 
-export function useSaveEntry(): Mutation<PipelineEntryValues & { id: string }> {
-  return useDatabaseMutation(['pipeline', 'contacts'], savePipelineEntry);
+export function useUpdateEntry(): Mutation<RecordEdit<PipelineEntry>> {
+  return useDatabaseMutation(['pipeline', 'contacts'], updatePipelineEntry);
 }
 
 export function useMoveEntry(): Mutation<EntryMove> {

@@ -1,9 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 
 import { type Contact, type ContactValues, EMPTY_CONTACT_VALUES } from '@/domain/contacts/contact';
+import { type RecordEdit } from '@/domain/sync/rebaseEdit';
 
 import { type ReadContext, type WriteContext } from '../Database';
-import { deleteRecords, findRecord, listRecords, saveRecords } from '../records';
+import { deleteRecords, findRecord, getEditedRecord, listRecords, saveRecords } from '../records';
 import { deleteOutreachWhere } from './outreachRepository';
 import { contactTable as table, outreachTable } from '../schema/contactTables';
 
@@ -24,6 +25,13 @@ export async function saveContact(
 ): Promise<string> {
   await saveRecords(context, table, [{ ...values, id }]);
   return id;
+}
+
+export async function updateContact(
+  context: WriteContext,
+  edit: RecordEdit<Contact>,
+): Promise<void> {
+  await saveContact(context, await getEditedRecord(context, table, edit));
 }
 
 /** Deletes a contact with its outreach. */

@@ -1,9 +1,17 @@
 import { eq, type SQL } from 'drizzle-orm';
 
 import { type InterviewEvent, type InterviewEventValues } from '@/domain/events/interviewEvent';
+import { type RecordEdit } from '@/domain/sync/rebaseEdit';
 
 import { type ReadContext, type WriteContext } from '../Database';
-import { deleteRecords, findRecord, listRecords, saveRecords, updateRecords } from '../records';
+import {
+  deleteRecords,
+  findRecord,
+  getEditedRecord,
+  listRecords,
+  saveRecords,
+  updateRecords,
+} from '../records';
 import { interviewEventTable as table } from '../schema/pipelineTables';
 
 /** Lists the events of one pipeline entry, the earliest first. */
@@ -24,6 +32,13 @@ export async function saveEvent(
 ): Promise<void> {
   const debrief = (await findEvent(context, id))?.debrief ?? '';
   await saveRecords(context, table, [{ ...values, id, debrief }]);
+}
+
+export async function updateEvent(
+  context: WriteContext,
+  edit: RecordEdit<InterviewEvent>,
+): Promise<void> {
+  await saveEvent(context, await getEditedRecord(context, table, edit));
 }
 
 export function saveDebrief(

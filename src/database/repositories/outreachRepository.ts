@@ -1,11 +1,13 @@
 import { desc, eq, type SQL } from 'drizzle-orm';
 
 import { type Outreach, type OutreachValues } from '@/domain/contacts/outreach';
+import { type RecordEdit } from '@/domain/sync/rebaseEdit';
 
 import { type ReadContext, type WriteContext } from '../Database';
 import {
   deleteRecords,
   findRecord,
+  getEditedRecord,
   getFieldColumns,
   isLive,
   listRecords,
@@ -44,6 +46,13 @@ export async function saveOutreach(
   { id = context.createId(), ...values }: OutreachValues & { id?: string },
 ): Promise<void> {
   await saveRecords(context, table, [{ ...values, id }]);
+}
+
+export async function updateOutreach(
+  context: WriteContext,
+  edit: RecordEdit<Outreach>,
+): Promise<void> {
+  await saveOutreach(context, await getEditedRecord(context, table, edit));
 }
 
 export function deleteOutreachWhere(context: WriteContext, where: SQL): Promise<void> {

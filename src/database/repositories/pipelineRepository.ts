@@ -8,11 +8,13 @@ import {
 } from '@/domain/pipeline/pipelineEntry';
 import { type EntryMove } from '@/domain/pipeline/pipelineRows';
 import { getPositionAtIndex, POSITION_STEP } from '@/domain/pipeline/position';
+import { type RecordEdit } from '@/domain/sync/rebaseEdit';
 
 import { type ReadContext, type WriteContext } from '../Database';
 import {
   deleteRecords,
   findRecord,
+  getEditedRecord,
   isLive,
   listRecords,
   saveRecords,
@@ -83,6 +85,13 @@ export async function savePipelineEntry(
     const isLinked = eq(contactTable.pipelineEntryId, entry.id);
     await updateRecords(context, contactTable, isLinked, { company: entry.firmName });
   }
+}
+
+export async function updatePipelineEntry(
+  context: WriteContext,
+  edit: RecordEdit<PipelineEntry>,
+): Promise<void> {
+  await savePipelineEntry(context, await getEditedRecord(context, table, edit));
 }
 
 export async function movePipelineEntry(context: WriteContext, move: EntryMove): Promise<void> {

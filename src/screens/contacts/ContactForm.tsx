@@ -15,11 +15,11 @@ import { FormTextField } from '../shared/FormTextField';
 const NAME_PROPS = { autoCapitalize: 'words', autoComplete: 'off', autoCorrect: false } as const;
 const ADDRESS_PROPS = { ...NAME_PROPS, autoCapitalize: 'none' } as const;
 
-export function ContactForm({
+export function ContactForm<Output>({
   initialValues,
   onSave,
   ...screenProps
-}: RecordFormProps<ContactValues, string>): ReactElement {
+}: RecordFormProps<ContactValues, Output>): ReactElement {
   const options = useEmployerOptions();
   const form = useForm<ContactValues>({
     defaultValues: initialValues,

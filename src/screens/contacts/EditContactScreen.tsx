@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 
 import { formatCount } from '@/domain/text/formatCount';
-import { useContactSnapshot, useDeleteContact, useSaveContact } from '@/hooks/useContacts';
+import { useContactSnapshot, useDeleteContact, useUpdateContact } from '@/hooks/useContacts';
 import { useContactOutreach } from '@/hooks/useOutreach';
 import { type ScreenProps } from '@/navigation/routes';
 
@@ -12,7 +12,7 @@ export function EditContactScreen({ route }: ScreenProps<'EditContact'>): ReactE
   const { contactId } = route.params;
   const contact = useContactSnapshot(contactId);
   const outreachCount = useContactOutreach(contactId)?.length ?? 0;
-  const saveContact = useSaveContact();
+  const updateContact = useUpdateContact();
   const deleteContact = useDeleteContact();
   if (!contact) return <RecordFallback name="contact" isLoading={contact === undefined} />;
 
@@ -22,7 +22,7 @@ export function EditContactScreen({ route }: ScreenProps<'EditContact'>): ReactE
     <ContactForm
       title="Edit contact"
       initialValues={contact}
-      onSave={(values) => saveContact({ ...values, id: contactId })}
+      onSave={(values) => updateContact({ original: contact, values })}
       deletion={{
         label: 'Delete contact',
         title: `Delete ${contact.name}?`,

@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 
 import { useCurrentTime } from '@/contexts/ClockContext';
 import { formatDay } from '@/domain/dates/formatDate';
-import { useDeleteOutreach, useOutreachSnapshot, useSaveOutreach } from '@/hooks/useOutreach';
+import { useDeleteOutreach, useOutreachSnapshot, useUpdateOutreach } from '@/hooks/useOutreach';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { OutreachForm } from './OutreachForm';
@@ -11,7 +11,7 @@ import { RecordFallback } from '../shared/RecordFallback';
 export function EditOutreachScreen({ route }: ScreenProps<'EditOutreach'>): ReactElement {
   const outreach = useOutreachSnapshot(route.params.outreachId);
   const now = useCurrentTime();
-  const saveOutreach = useSaveOutreach();
+  const updateOutreach = useUpdateOutreach();
   const deleteOutreach = useDeleteOutreach();
   if (!outreach) return <RecordFallback name="outreach" isLoading={outreach === undefined} />;
 
@@ -19,7 +19,7 @@ export function EditOutreachScreen({ route }: ScreenProps<'EditOutreach'>): Reac
     <OutreachForm
       title="Edit outreach"
       initialValues={outreach}
-      onSave={(values) => saveOutreach({ ...values, id: outreach.id })}
+      onSave={(values) => updateOutreach({ original: outreach, values })}
       deletion={{
         label: 'Delete outreach',
         title: `Delete the outreach of ${formatDay(outreach.date, now)}?`,

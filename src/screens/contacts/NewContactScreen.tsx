@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 
 import { EMPTY_CONTACT_VALUES } from '@/domain/contacts/contact';
-import { useSaveContact } from '@/hooks/useContacts';
+import { useAddContact } from '@/hooks/useContacts';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { ContactForm } from './ContactForm';
@@ -32,7 +32,7 @@ export function NewContactScreen({ route, navigation }: ScreenProps<'NewContact'
         headhunterId,
         role,
       }}
-      onSave={useSaveContact()}
+      onSave={useAddContact()}
       onSaved={handleSaved}
     />
   );

@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 
 import { useToday } from '@/contexts/ClockContext';
 import { useContactSnapshot } from '@/hooks/useContacts';
-import { useSaveOutreach } from '@/hooks/useOutreach';
+import { useAddOutreach } from '@/hooks/useOutreach';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { OutreachForm } from './OutreachForm';
@@ -11,7 +11,7 @@ import { RecordFallback } from '../shared/RecordFallback';
 export function NewOutreachScreen({ route }: ScreenProps<'NewOutreach'>): ReactElement {
   const contact = useContactSnapshot(route.params.contactId);
   const today = useToday();
-  const saveOutreach = useSaveOutreach();
+  const addOutreach = useAddOutreach();
   if (!contact) return <RecordFallback name="contact" isLoading={contact === undefined} />;
 
   return (
@@ -25,7 +25,7 @@ export function NewOutreachScreen({ route }: ScreenProps<'NewOutreach'>): ReactE
         summary: '',
         followUpAt: null,
       }}
-      onSave={saveOutreach}
+      onSave={addOutreach}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 
 import { EVENT_KIND_LABELS } from '@/domain/events/interviewEvent';
-import { useDeleteEvent, useEventSnapshot, useSaveEvent } from '@/hooks/useEvents';
+import { useDeleteEvent, useEventSnapshot, useUpdateEvent } from '@/hooks/useEvents';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { EventForm } from './EventForm';
@@ -9,7 +9,7 @@ import { RecordFallback } from '../shared/RecordFallback';
 
 export function EditEventScreen({ route }: ScreenProps<'EditEvent'>): ReactElement {
   const event = useEventSnapshot(route.params.eventId);
-  const saveEvent = useSaveEvent();
+  const updateEvent = useUpdateEvent();
   const deleteEvent = useDeleteEvent();
   if (!event) return <RecordFallback name="interview" isLoading={event === undefined} />;
 
@@ -18,7 +18,7 @@ export function EditEventScreen({ route }: ScreenProps<'EditEvent'>): ReactEleme
     <EventForm
       title={`Edit ${kindName}`}
       initialValues={event}
-      onSave={(values) => saveEvent({ ...values, id: event.id })}
+      onSave={(values) => updateEvent({ original: event, values })}
       deletion={{
         label: `Delete ${kindName}`,
         title: `Delete this ${kindName}?`,

@@ -3,7 +3,7 @@ import { type ReactElement } from 'react';
 import { useCurrentTime } from '@/contexts/ClockContext';
 import { useReminders } from '@/contexts/RemindersContext';
 import { createEventValues } from '@/domain/events/interviewEvent';
-import { useSaveEvent } from '@/hooks/useEvents';
+import { useAddEvent } from '@/hooks/useEvents';
 import { useEntrySnapshot } from '@/hooks/usePipeline';
 import { type ScreenProps } from '@/navigation/routes';
 
@@ -13,7 +13,7 @@ import { RecordFallback } from '../shared/RecordFallback';
 export function NewEventScreen({ route, navigation }: ScreenProps<'NewEvent'>): ReactElement {
   const entry = useEntrySnapshot(route.params.entryId);
   const now = useCurrentTime();
-  const saveEvent = useSaveEvent();
+  const addEvent = useAddEvent();
   const { requestPermission } = useReminders();
   if (!entry) return <RecordFallback name="pipeline entry" isLoading={entry === undefined} />;
 
@@ -26,7 +26,7 @@ export function NewEventScreen({ route, navigation }: ScreenProps<'NewEvent'>): 
     <EventForm
       title={entry.firmName}
       initialValues={createEventValues(entry.id, now)}
-      onSave={saveEvent}
+      onSave={addEvent}
       onSaved={handleSaved}
     />
   );

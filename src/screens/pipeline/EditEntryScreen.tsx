@@ -1,6 +1,6 @@
 import { type ReactElement } from 'react';
 
-import { useDeleteEntry, useEntrySnapshot, useSaveEntry } from '@/hooks/usePipeline';
+import { useDeleteEntry, useEntrySnapshot, useUpdateEntry } from '@/hooks/usePipeline';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { EntryForm } from './EntryForm';
@@ -10,7 +10,7 @@ import { RecordFallback } from '../shared/RecordFallback';
 
 export function EditEntryScreen({ route }: ScreenProps<'EditEntry'>): ReactElement {
   const entry = useEntrySnapshot(route.params.entryId);
-  const saveEntry = useSaveEntry();
+  const updateEntry = useUpdateEntry();
   const deleteEntry = useDeleteEntry();
   if (!entry) return <RecordFallback name="pipeline entry" isLoading={entry === undefined} />;
 
@@ -31,7 +31,7 @@ export function EditEntryScreen({ route }: ScreenProps<'EditEntry'>): ReactEleme
           <FirmHeading name={entry.firmName} firmId={entry.firmId} caption="From the directory" />
         )
       }
-      onSave={(values) => saveEntry({ ...values, id: entry.id })}
+      onSave={(values) => updateEntry({ original: entry, values })}
       deletion={{
         label: 'Delete entry',
         title: `Delete ${entry.firmName}?`,

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { listRecords } from '@/database/records';
+import { listPipelineEntries } from '@/database/repositories/pipelineRepository';
 import { contactTable, outreachTable } from '@/database/schema/contactTables';
 import { interviewEventTable, pipelineEntryTable } from '@/database/schema/pipelineTables';
 import { buildContact, buildEvent, buildPipelineEntry } from '@tests/support/builders';
 import { doubleTapButton, enterText, pressButton, pressTab } from '@tests/support/interactions';
 import { advanceTimers, renderApp } from '@tests/support/renderApp';
+import { seedDatabase } from '@tests/support/seedDatabase';
 
 describe.each([
   { path: 'pipeline/new', field: 'Firm', table: pipelineEntryTable },
@@ -42,6 +44,21 @@ describe.each([
 
     expect(await database.read((context) => listRecords(context, table))).toHaveLength(1);
   });
+});
+
+it('keeps a stage that a sync changed while the edit form was open', async () => {
+  const { database } = await renderApp({
+    path: 'pipeline/firm-kkr/edit',
+    pipelineEntries: [buildPipelineEntry()],
+  });
+  await seedDatabase(database, { pipelineEntries: [buildPipelineEntry({ stage: 'offer' })] });
+
+  await enterText('Notes', 'Typed text');
+  await pressButton('Save');
+
+  expect(await database.read(listPipelineEntries)).toMatchObject([
+    { stage: 'offer', notes: 'Typed text' },
+  ]);
 });
 
 it('saves a note whose first autosave failed once storage recovers', async () => {

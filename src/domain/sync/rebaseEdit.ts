@@ -1,0 +1,26 @@
+import { mergeNotes } from '@/domain/text/mergeNotes';
+
+const NOTE_KEYS = ['notes', 'summary'];
+
+/** What a form submits: the record as it was when the form opened, and the form's values. */
+export interface RecordEdit<Fields> {
+  original: Fields;
+  values: Partial<Fields>;
+}
+
+/**
+ * Applies to `current` only the fields that the form changed, so that saving does not undo a sync
+ * that arrived while the form was open. A note that both sides changed keeps both texts.
+ */
+export function rebaseEdit<Fields extends Record<string, unknown>>(
+  { original, values }: RecordEdit<Fields>,
+  current: Fields,
+): Fields {
+  const changes = Object.entries(values)
+    .filter(([key, value]) => JSON.stringify(value) !== JSON.stringify(original[key]))
+    .map(([key, value]) => {
+      const isNoteConflict = NOTE_KEYS.includes(key) && current[key] !== original[key];
+      return [key, isNoteConflict ? mergeNotes(String(current[key]), String(value)) : value];
+    });
+  return { ...current, ...Object.fromEntries(changes) };
+}
