@@ -18,6 +18,10 @@ interface RenderOptions extends LaunchOptions, SeedRecords {
   serviceOverrides?: Partial<Services>;
 }
 
+export function installFakeTimers(now = NOW) {
+  jest.useFakeTimers({ now, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+}
+
 /** Runs the timers and promises of the next `milliseconds`. */
 export async function advanceTimers(milliseconds = IDLE_DURATION_MS) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
@@ -28,14 +32,14 @@ export async function advanceTimers(milliseconds = IDLE_DURATION_MS) {
  * `now`. It returns the services for assertions.
  */
 export async function renderApp({
-  now = NOW,
+  now,
   fakes,
   serviceOverrides,
   path,
   launchTap,
   ...records
 }: RenderOptions = {}) {
-  jest.useFakeTimers({ now, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  installFakeTimers(now);
   const database = await openTestDatabase();
   await seedDatabase(database, {
     ...records,

@@ -1,26 +1,20 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { buildContact } from '@tests/support/builders';
+import { createExpoDatabaseMock } from '@tests/support/createExpoDatabaseMock';
 import { openTestConnection } from '@tests/support/openTestDatabase';
 
 import { openDeviceDatabase } from '../openDeviceDatabase';
 import { listContacts, saveContact } from '../repositories/contactRepository';
-import { type SqlParameter } from '../SqlConnection';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 async function mockExpoDatabase(finalizeAsync = async () => undefined) {
   const connection = await openTestConnection();
-  (openDatabaseAsync as jest.Mock).mockResolvedValue({
-    execAsync: (sql: string) => connection.executeQuery(sql, []),
-    prepareAsync: async (sql: string) => ({
-      finalizeAsync,
-      executeForRawResultAsync: async (parameters: SqlParameter[]) => ({
-        getAllAsync: () => connection.executeQuery(sql, parameters),
-      }),
-    }),
-  });
+  (openDatabaseAsync as jest.Mock).mockResolvedValue(
+    createExpoDatabaseMock(connection, finalizeAsync),
+  );
   return connection;
 }
 

@@ -1,3 +1,13 @@
+CREATE TABLE `case_progress` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`deleted` integer NOT NULL,
+	`isDirty` integer NOT NULL,
+	`timerStartedAt` integer,
+	`elapsedSec` integer NOT NULL,
+	`checkedDeliverableIndexes` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `contacts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -33,6 +43,23 @@ CREATE TABLE `outreach` (
 --> statement-breakpoint
 CREATE INDEX `outreach_by_contact` ON `outreach` (`contactId`,`deleted`,`date`);--> statement-breakpoint
 CREATE INDEX `outreach_by_follow_up` ON `outreach` (`followUpAt`);--> statement-breakpoint
+CREATE TABLE `deals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`codeName` text NOT NULL,
+	`industry` text NOT NULL,
+	`role` text NOT NULL,
+	`revenue` real,
+	`ebitda` real,
+	`growth` real,
+	`enterpriseValue` real,
+	`debt` real,
+	`thesis` text NOT NULL,
+	`risks` text NOT NULL,
+	`verdict` text NOT NULL,
+	`verdictReason` text NOT NULL,
+	`lboOverrides` text DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `card_progress` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -53,6 +80,26 @@ CREATE TABLE `daily_reviews` (
 	`isDirty` integer NOT NULL,
 	`date` text NOT NULL,
 	`reviewed` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `lbo_attempts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`deleted` integer NOT NULL,
+	`isDirty` integer NOT NULL,
+	`lboId` text NOT NULL,
+	`problem` text NOT NULL,
+	`isVariant` integer NOT NULL,
+	`startedAt` integer NOT NULL,
+	`finishedAt` integer,
+	`durationSec` integer NOT NULL,
+	`timedOut` integer NOT NULL,
+	`isAnswered` integer NOT NULL,
+	`answerIrr` real,
+	`answerMoic` real,
+	`answerSolved` real,
+	`selfGrade` integer,
+	`notes` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `lesson_progress` (
@@ -146,4 +193,22 @@ CREATE TABLE `preferences` (
 	`isDirty` integer NOT NULL,
 	`dailyGoal` integer NOT NULL,
 	`targetCategories` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `downloaded_content` (
+	`key` text PRIMARY KEY NOT NULL,
+	`json` text NOT NULL,
+	`version` integer NOT NULL,
+	`bundledVersion` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`accountId` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`isSignedIn` integer NOT NULL,
+	`cursor` integer,
+	`migrationCount` integer NOT NULL,
+	`unreadableDocumentIds` text NOT NULL,
+	`lastSyncAt` integer,
+	`contentCheckedAt` integer
 );
