@@ -19,6 +19,10 @@ import { bundledContent } from '@/services/content/bundledContent';
 import { getSampleTime } from './getSampleTime';
 import { type SampleOptions, type SeedContext } from './SeedContext';
 
+/** As long as a name can be. */
+export const LONG_FIRM_NAME =
+  'Example Ridge Lower Middle-Market Industrial Growth and Opportunities Partners X';
+
 const USUAL_ENTRY_COUNT = 40;
 const RANDOM_STAGES: Stage[] = [
   'target',
@@ -74,8 +78,8 @@ export function buildEntries({ now, random, scale }: SampleOptions): PipelineEnt
   const longNameEntry = {
     ...EMPTY_ENTRY_VALUES,
     id: 'long-name',
-    firmName: 'Example Ridge Lower Middle-Market Industrial Growth and Opportunities Partners X',
-    position: 20.5 * POSITION_STEP,
+    firmName: LONG_FIRM_NAME,
+    position: -POSITION_STEP,
   };
   return [...directoryEntries, longNameEntry];
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { formatInteger } from '@/domain/text/formatCount';
+import { formatNumber } from '@/domain/numbers/formatNumber';
 import { getNoteLimit } from '@/domain/text/textLimits';
 
 import { TextField, type TextFieldProps } from './TextField';
@@ -29,7 +29,7 @@ export function NoteField({
   function handleChangeText(text: string): void {
     if (text.length > limit) {
       setLimitError(
-        `That would make this note ${formatInteger(text.length)} characters, so it wasn't added. The limit is ${formatInteger(limit)}.`,
+        `That would make this note ${formatNumber(text.length)} characters, so it wasn't added. The limit is ${formatNumber(limit)}.`,
       );
       return;
     }
@@ -44,7 +44,7 @@ export function NoteField({
       value={value}
       onChangeText={handleChangeText}
       error={limitError ?? error}
-      hint={isNearLimit ? `${formatInteger(value.length)} of ${formatInteger(limit)}` : undefined}
+      hint={isNearLimit ? `${formatNumber(value.length)} of ${formatNumber(limit)}` : undefined}
     />
   );
 }

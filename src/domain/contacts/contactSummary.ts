@@ -34,5 +34,5 @@ export function getEntryFilter({
 }
 
 export function getContactSearchDocument(contact: ContactSummary): SearchDocument {
-  return { title: contact.name, body: [contact.role, contact.company, contact.source].join(' ') };
+  return { title: contact.name, details: [contact.role, contact.company, contact.source].join(' ') };
 }

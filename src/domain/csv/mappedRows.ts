@@ -1,6 +1,6 @@
 import { type z } from 'zod';
 
-import { formatInteger } from '@/domain/text/formatCount';
+import { formatNumber } from '@/domain/numbers/formatNumber';
 
 import { type CsvColumn, isNotesHeader } from './columnMapping';
 import { type CsvField, FIELD_LABELS } from './csvFields';
@@ -78,7 +78,7 @@ export function describeIssues({ issues }: z.ZodError): string {
     .map((issue) => {
       const label = FIELD_LABELS[issue.path[0] as CsvField];
       return issue.code === 'too_big'
-        ? `${label} can't be over ${formatInteger(Number(issue.maximum))} characters.`
+        ? `${label} can't be over ${formatNumber(Number(issue.maximum))} characters.`
         : `${label} is missing.`;
     })
     .join(' ');

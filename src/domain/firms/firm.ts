@@ -52,7 +52,7 @@ export function formatFirmCaption({ category, aumBand }: Firm): string {
 export function getFirmSearchDocument(firm: Firm): SearchDocument {
   return {
     title: [firm.name, ...firm.aliases].join(' '),
-    body: [firm.hqCity, ...firm.strategies].join(' '),
+    details: [firm.hqCity, ...firm.strategies].join(' '),
   };
 }
 

@@ -18,6 +18,6 @@ export type Headhunter = z.infer<typeof headhunterSchema>;
 export function getHeadhunterSearchDocument(headhunter: Headhunter): SearchDocument {
   return {
     title: headhunter.name,
-    body: [headhunter.region, ...headhunter.coverage, ...headhunter.reportedClients].join(' '),
+    details: [headhunter.region, ...headhunter.coverage, ...headhunter.reportedClients].join(' '),
   };
 }

@@ -2,17 +2,22 @@ import MiniSearch, { type Query } from 'minisearch';
 
 import { tokenizeText } from './tokenizeText';
 
-/** The searchable text of one item. A match in `title` ranks above a match in `body`. */
+/** The searchable text of one item. A match in `title` ranks above any other. */
 export interface SearchDocument {
   title: string;
-  body: string;
+  /** A few words, such as a city or a role. */
+  details?: string;
+  /** Running text. */
+  body?: string;
 }
 
+const SHORT_FIELDS = ['title', 'details'];
+const FIELDS = [...SHORT_FIELDS, 'body'];
 const TITLE_BOOST = 8;
 
 function buildIndex(documents: SearchDocument[]): MiniSearch {
   const index = new MiniSearch({
-    fields: ['title', 'body'],
+    fields: FIELDS,
     tokenize: tokenizeText,
     processTerm: (term) => term,
   });
@@ -25,7 +30,9 @@ function buildQuery(terms: string[]): Query {
     if (term === 'and' && terms.length > 1) return [];
     // The M of "M&A" is an initial. As a prefix it would match every word that starts with m.
     const isInitial = term.length === 1 && terms[index + 1] === 'and';
-    return [{ queries: [term], prefix: !isInitial }];
+    // A single letter starts a word in every body, so matching it there would select nothing.
+    const fields = term.length === 1 ? SHORT_FIELDS : FIELDS;
+    return [{ queries: [term], prefix: !isInitial, fields }];
   });
   return { combineWith: 'AND', queries };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatInteger } from './formatCount';
+import { formatNumber } from '@/domain/numbers/formatNumber';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_LINE_LENGTH = 300;
@@ -12,7 +12,7 @@ function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .max(maxLength, `Use ${formatInteger(maxLength)} characters or fewer.`);
+    .max(maxLength, `Use ${formatNumber(maxLength)} characters or fewer.`);
 }
 
 /** A required name of 1 to 80 characters after trimming. */

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ProgressRow } from '@/components/ProgressRow';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { type ImportKind } from '@/domain/csv/csvFields';
-import { formatInteger } from '@/domain/text/formatCount';
+import { formatNumber } from '@/domain/numbers/formatNumber';
 
 import { formatRecordCount, KIND_ICONS } from './csvKinds';
 
@@ -30,7 +30,7 @@ export function ImportProgress({
           <ProgressRow
             label="Import progress"
             progress={savedCount / totalCount}
-            caption={`${formatInteger(savedCount)} of ${formatInteger(totalCount)}`}
+            caption={`${formatNumber(savedCount)} of ${formatNumber(totalCount)}`}
           />
         </Card>
       }

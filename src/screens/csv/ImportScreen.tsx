@@ -9,7 +9,7 @@ import { ListItem } from '@/components/ListItem';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { MAX_FILE_MEGABYTES } from '@/domain/csv/csvFile';
 import { MAX_ROW_COUNT } from '@/domain/csv/csvTable';
-import { formatInteger } from '@/domain/text/formatCount';
+import { formatNumber } from '@/domain/numbers/formatNumber';
 import { useImportFile } from '@/hooks/useCsvImport';
 
 import { CsvIntroduction } from './CsvIntroduction';
@@ -79,7 +79,7 @@ export function ImportScreen(): ReactElement {
         ))}
       </ListGroup>
       <AppText variant="caption" color="secondary">
-        Up to {formatInteger(MAX_ROW_COUNT)} rows and {MAX_FILE_MEGABYTES} MB, read on this phone.
+        Up to {formatNumber(MAX_ROW_COUNT)} rows and {MAX_FILE_MEGABYTES} MB, read on this phone.
       </AppText>
     </ScrollScreen>
   );

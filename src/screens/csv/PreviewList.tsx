@@ -9,7 +9,7 @@ import { TextButton } from '@/components/TextButton';
 import { groupByKey } from '@/domain/collections/collections';
 import { type ImportPreview } from '@/domain/csv/buildImportPreview';
 import { ROW_STATUSES, type RowStatus } from '@/domain/csv/previewRow';
-import { formatInteger } from '@/domain/text/formatCount';
+import { formatNumber } from '@/domain/numbers/formatNumber';
 import { joinDetails } from '@/domain/text/joinDetails';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/spacing';
 
@@ -41,7 +41,7 @@ export function PreviewList({ preview, selection, children }: PreviewListProps):
   const statusOptions = ROW_STATUSES.flatMap((value) => {
     const rowCount = rowsByStatus.get(value)?.length;
     return rowCount
-      ? { value, label: joinDetails(STATUS_LABELS[value], formatInteger(rowCount)) }
+      ? { value, label: joinDetails(STATUS_LABELS[value], formatNumber(rowCount)) }
       : [];
   });
   const status = rowsByStatus.has(selectedStatus) ? selectedStatus : statusOptions[0]?.value;

@@ -1,7 +1,7 @@
 import { MAX_FILE_MEGABYTES } from '@/domain/csv/csvFile';
 import { type CsvFileError } from '@/domain/csv/CsvFileError';
 import { MAX_ROW_COUNT } from '@/domain/csv/csvTable';
-import { formatInteger } from '@/domain/text/formatCount';
+import { formatNumber } from '@/domain/numbers/formatNumber';
 
 const SAVE_ADVICE = 'In Excel, choose File, Save As, then CSV UTF-8, and import that file.';
 const SPLIT_ADVICE =
@@ -21,7 +21,7 @@ export function describeFileError({ problem, rowNumber }: CsvFileError): {
       return { title: `This file is over ${MAX_FILE_MEGABYTES} MB`, message: SPLIT_ADVICE };
     case 'tooManyRows':
       return {
-        title: `This file has over ${formatInteger(MAX_ROW_COUNT)} rows`,
+        title: `This file has over ${formatNumber(MAX_ROW_COUNT)} rows`,
         message: SPLIT_ADVICE,
       };
     case 'empty':

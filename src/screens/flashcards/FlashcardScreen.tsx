@@ -17,7 +17,6 @@ export function FlashcardScreen({ route, navigation }: ScreenProps<'Flashcard'>)
   return (
     <AccessGate item={card}>
       <FlashcardStep
-        key={card.id}
         card={card}
         header={<ScreenHeader title="Flashcard" />}
         answerFooter={<Button label="Done" onPress={navigation.goBack} />}

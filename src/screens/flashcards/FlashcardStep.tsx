@@ -13,17 +13,18 @@ interface FlashcardStepProps {
   answerFooter: ReactNode;
 }
 
-/** A screen for one card, which starts on its front. Give it the card's id as its `key`. */
+/** A screen for one card, which starts on its front. */
 export function FlashcardStep({ card, header, answerFooter }: FlashcardStepProps): ReactElement {
-  const [isFlipped, setIsFlipped] = useState(false);
-  const flipCard = (): void => setIsFlipped(!isFlipped);
+  const [flippedCardId, setFlippedCardId] = useState<string | null>(null);
+  const isFlipped = flippedCardId === card.id;
+  const flipCard = (): void => setFlippedCardId(isFlipped ? null : card.id);
 
   return (
     <ScrollScreen
       header={header}
       footer={isFlipped ? answerFooter : <Button label="Show answer" onPress={flipCard} />}
     >
-      <Flashcard card={card} isFlipped={isFlipped} onFlip={flipCard} />
+      <Flashcard key={card.id} card={card} isFlipped={isFlipped} onFlip={flipCard} />
     </ScrollScreen>
   );
 }

@@ -23,7 +23,6 @@ export function MissedCardsReview({
   const isLast = index === missedCards.length - 1;
   return (
     <FlashcardStep
-      key={card.id}
       card={card}
       header={
         <>

@@ -65,7 +65,6 @@ function Review({ status, deck }: { status: FlashcardStatus; deck?: Deck }): Rea
 
   return (
     <FlashcardStep
-      key={currentCard.id}
       card={currentCard}
       header={header}
       answerFooter={

@@ -22,8 +22,11 @@ export function KanbanBoard({ entries }: { entries: readonly EntrySummary[] }): 
 
   async function moveEntry(entry: EntrySummary): Promise<void> {
     const stage = await openStageSheet(entry);
-    if (stage)
-      listRef.current?.scrollToIndex({ index: STAGES.indexOf(stage), animated: !isMotionReduced });
+    if (!stage) return;
+    const index = STAGES.indexOf(stage);
+    // An animated scroll mounts every column that it passes, so a distant column is shown at once.
+    const isAdjacent = Math.abs(index - STAGES.indexOf(entry.stage)) === 1;
+    listRef.current?.scrollToIndex({ index, animated: isAdjacent && !isMotionReduced });
   }
 
   return (
@@ -43,7 +46,7 @@ export function KanbanBoard({ entries }: { entries: readonly EntrySummary[] }): 
       })}
       initialScrollIndex={initialIndex}
       initialNumToRender={2}
-      windowSize={3}
+      windowSize={2}
       snapToInterval={COLUMN_WIDTH}
       decelerationRate="fast"
       showsHorizontalScrollIndicator={false}

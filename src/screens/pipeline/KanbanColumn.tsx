@@ -17,6 +17,9 @@ import { EntryCard } from './EntryCard';
 /** Includes the gap to the next column, which stays partly visible on a 320-point screen. */
 export const COLUMN_WIDTH = 288;
 
+/** About one card. Several columns are mounted at once, so each draws little ahead. */
+const DRAW_DISTANCE = 120;
+
 interface KanbanColumnProps {
   stage: Stage;
   entries: readonly EntrySummary[];
@@ -56,6 +59,7 @@ export function KanbanColumn({ stage, entries, onMove }: KanbanColumnProps): Rea
         )}
         ListEmptyComponent={<EmptyCard message="No firms at this stage." />}
         maintainVisibleContentPosition={{ disabled: true }}
+        drawDistance={DRAW_DISTANCE}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom }}
       />

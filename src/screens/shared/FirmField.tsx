@@ -22,7 +22,7 @@ interface FirmFieldProps extends Pick<TextFieldProps, 'error' | 'autoFocus' | 'r
 }
 
 function getOptionDocument(option: EmployerOption): SearchDocument {
-  return { title: option.names.join(' '), body: '' };
+  return { title: option.names.join(' ') };
 }
 
 /** Takes a firm's name as text, and suggests matching `options` to link instead. */
