@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
 import { buildContact, buildPipelineEntry, TOMORROW, YESTERDAY } from '@tests/support/builders';
 import { enterText, pressButton, pressRadio, pressTab } from '@tests/support/interactions';
@@ -145,12 +145,11 @@ describe('the Kanban board', () => {
     await pressTab('Kanban');
     await pressButton('Move KKR');
     await pressButton('Superday');
-    fireEvent.scroll(screen.getByTestId('kanban-board'), {
-      nativeEvent: {
-        contentOffset: { x: 1440 },
-        contentSize: { width: 2920 },
-        layoutMeasurement: { width: 390 },
-      },
+    // Jest has no layout, so the board's own scroll to the column has no effect here.
+    await userEvent.setup({ advanceTimers }).scrollTo(screen.getByTestId('kanban-board'), {
+      x: 1440,
+      contentSize: { width: 2920, height: 600 },
+      layoutMeasurement: { width: 390, height: 600 },
     });
 
     const column = within(await screen.findByLabelText('Superday column'));
