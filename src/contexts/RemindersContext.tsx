@@ -45,17 +45,17 @@ export function RemindersProvider({ children }: PropsWithChildren): ReactElement
   const [enqueueTask] = useState(createSerialQueue);
 
   const refreshReminders = useCallback(
-    () =>
+    ({ shouldRenewAll = false } = {}) =>
       enqueueTask(async () => {
         setPermission(await notifications.getPermission());
-        await reconcileReminders(database, notifications, Date.now());
+        await reconcileReminders(database, notifications, { now: Date.now(), shouldRenewAll });
       }).catch(() => showToast("Couldn't update your reminders. Your dates are saved.", 'danger')),
     [database, enqueueTask, notifications, showToast],
   );
 
-  useLifecycleEvent('foreground', refreshReminders);
+  useLifecycleEvent('foreground', () => refreshReminders({ shouldRenewAll: true }));
   useEffect(() => {
-    void refreshReminders();
+    void refreshReminders({ shouldRenewAll: true });
     return subscribeToChanges(({ resources }) => {
       if (resources.some((resource) => REMINDER_RESOURCES.includes(resource)))
         void refreshReminders();

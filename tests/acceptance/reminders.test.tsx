@@ -79,6 +79,18 @@ describe('with notifications allowed', () => {
     expect(await notifications.getScheduledReminders()).toHaveLength(10);
   });
 
+  it('schedules an unchanged reminder again on return to the foreground', async () => {
+    const { notifications, resumeApp } = await renderApp({
+      fakes: GRANTED,
+      pipelineEntries: [ENTRY_WITH_FOLLOW_UP],
+    });
+    const scheduleReminder = jest.spyOn(notifications, 'scheduleReminder');
+
+    await resumeApp();
+
+    expect(scheduleReminder.mock.calls).toMatchObject([[{ id: 'entry:firm-kkr' }]]);
+  });
+
   it('reminds of an event one hour ahead', async () => {
     const { notifications } = await renderApp({
       fakes: GRANTED,

@@ -10,6 +10,11 @@ interface ReminderInputs {
   items: readonly AgendaItem[];
   scheduledReminders: readonly Reminder[];
   isDiscreet: boolean;
+  /**
+   * Schedules unchanged reminders again. Android drops alarms on a force stop while still listing
+   * them, and makes an alarm exact only if that permission is held when it is scheduled.
+   */
+  shouldRenewAll?: boolean;
   now: number;
 }
 
@@ -28,6 +33,7 @@ export function planReminders({
   items,
   scheduledReminders,
   isDiscreet,
+  shouldRenewAll = false,
   now,
 }: ReminderInputs): ReminderPlan {
   const reminders = items.map((item) => buildReminder(item, isDiscreet));
@@ -51,7 +57,7 @@ export function planReminders({
       .filter((scheduled) => !soonestById.has(scheduled.id) && !isAwaitingDelivery(scheduled))
       .map((scheduled) => scheduled.id),
     remindersToSchedule: soonestReminders.filter(
-      (reminder) => !areRemindersEqual(reminder, scheduledById.get(reminder.id)),
+      (reminder) => shouldRenewAll || !areRemindersEqual(reminder, scheduledById.get(reminder.id)),
     ),
   };
 }

@@ -10,19 +10,19 @@ import { type Notifications } from './Notifications';
 export async function reconcileReminders(
   database: Database,
   notifications: Notifications,
-  now: number,
+  options: { now: number; shouldRenewAll: boolean },
 ): Promise<void> {
   const { notificationsOn, discreetReminders } = await database.read(getDeviceSettings);
   const isEnabled = notificationsOn && (await notifications.getPermission()) === 'granted';
   const items = isEnabled
-    ? await database.read((context) => listAgendaItems(context, toCalendarDay(now)))
+    ? await database.read((context) => listAgendaItems(context, toCalendarDay(options.now)))
     : [];
 
   const { idsToCancel, remindersToSchedule } = planReminders({
     items,
     scheduledReminders: await notifications.getScheduledReminders(),
     isDiscreet: discreetReminders,
-    now,
+    ...options,
   });
   await Promise.all(idsToCancel.map((id) => notifications.cancelReminder(id)));
   await Promise.all(
