@@ -1,5 +1,5 @@
 import { type ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useColors } from '@/contexts/ThemeContext';
 import { type Tone } from '@/theme/colors';
@@ -29,14 +29,24 @@ export function AppText({
   align,
   isTabular = false,
   isFlexible = false,
+  maxFontSizeMultiplier: maxScale = MAX_FONT_SCALES[variant],
   style,
   ...textProps
 }: AppTextProps): ReactElement {
+  const { fontSize, lineHeight } = typography[variant];
+  // Android caps the font size but not the line height, so text at its cap is sized here.
+  const cappedSize =
+    maxScale && PixelRatio.getFontScale() > maxScale
+      ? { fontSize: fontSize * maxScale, lineHeight: lineHeight * maxScale }
+      : null;
+
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      allowFontScaling={cappedSize === null}
+      maxFontSizeMultiplier={maxScale}
       style={[
         typography[variant],
+        cappedSize,
         { color: useTextColor(color), textAlign: align },
         isTabular && styles.tabular,
         isFlexible ? styles.flexible : styles.shrinkable,

@@ -6,6 +6,7 @@ import { type Tone } from '@/theme/colors';
 import { radius, spacing } from '@/theme/spacing';
 
 import { AppText } from './AppText';
+import { useAnnouncement } from './hooks/useAnnouncement';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { type LabeledAction, TextButton } from './TextButton';
@@ -17,6 +18,8 @@ export interface BannerProps {
   message?: string;
   action?: LabeledAction;
   secondaryAction?: LabeledAction;
+  /** Has a screen reader speak the banner when it appears. For the outcome of an action. */
+  isAnnounced?: boolean;
 }
 
 export function Banner({
@@ -26,10 +29,12 @@ export function Banner({
   message,
   action,
   secondaryAction,
+  isAnnounced = tone === 'danger',
 }: BannerProps): ReactElement {
+  useAnnouncement(isAnnounced ? `${title}. ${message ?? ''}` : undefined);
   const backgroundColor = useColors().tones[tone].tint;
   return (
-    <Row isWrapping aria-live="polite" style={[styles.banner, { backgroundColor }]}>
+    <Row isWrapping style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} color={tone} />
       <Column isFlexible style={styles.text}>
         <AppText variant="smallStrong" color={tone}>

@@ -1,11 +1,14 @@
 import { type ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { radius, SCREEN_MARGIN, spacing } from '@/theme/spacing';
 
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
+import { useAnnouncement } from './hooks/useAnnouncement';
+import { useBackButton } from './hooks/useBackButton';
 import { Column } from './Layout';
 import { type LabeledAction } from './TextButton';
 
@@ -17,6 +20,7 @@ export interface DialogProps {
   onCancel: () => void;
 }
 
+/** Not a `Modal`: on iOS, one that opens while another is closing leaves a layer that blocks touches. */
 export function Dialog({
   title,
   message,
@@ -25,32 +29,32 @@ export function Dialog({
   onCancel,
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  useBackButton(true, onCancel);
+  useAnnouncement(title);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
+    <Animated.View
+      role="dialog"
+      aria-modal
       aria-label={title}
-      onRequestClose={onCancel}
+      entering={FadeIn.duration(150)}
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
     >
-      <View style={styles.backdrop}>
-        <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
-          <Column gap="sm">
-            <AppText variant="title" role="heading">
-              {title}
-            </AppText>
-            <AppText color="secondary">{message}</AppText>
-          </Column>
-          <Column gap="sm">
-            {actions.map((action) => (
-              <Button key={action.label} {...action} />
-            ))}
-            <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
-          </Column>
-        </ScrollView>
-      </View>
-    </Modal>
+      <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
+        <Column gap="sm">
+          <AppText variant="title" role="heading">
+            {title}
+          </AppText>
+          <AppText color="secondary">{message}</AppText>
+        </Column>
+        <Column gap="sm">
+          {actions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
+          <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+        </Column>
+      </ScrollView>
+    </Animated.View>
   );
 }
 

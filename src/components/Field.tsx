@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactElement } from 'react';
 
 import { AppText } from './AppText';
+import { useAnnouncement } from './hooks/useAnnouncement';
 import { Column } from './Layout';
 
 interface FieldProps extends PropsWithChildren {
@@ -11,6 +12,7 @@ interface FieldProps extends PropsWithChildren {
 
 /** The label above a form control, and its error or hint below. */
 export function Field({ label, error, hint, children }: FieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <Column gap="sm">
       <AppText variant="label" color="secondary">
@@ -18,7 +20,7 @@ export function Field({ label, error, hint, children }: FieldProps): ReactElemen
       </AppText>
       {children}
       {error !== undefined && (
-        <AppText variant="caption" color="danger" role="alert" aria-live="polite">
+        <AppText variant="caption" color="danger" role="alert">
           {error}
         </AppText>
       )}

@@ -29,6 +29,8 @@ interface ListItemProps {
   onPress?: PressHandler;
   /** Content below the text, such as a progress bar. */
   children?: ReactNode;
+  /** States `children` in words: a screen reader does not read the views inside a pressable row. */
+  description?: string;
 }
 
 export function ListItem({
@@ -45,6 +47,7 @@ export function ListItem({
   onPress,
   trailingIcon = onPress ? 'chevron-forward' : null,
   children,
+  description,
 }: ListItemProps): ReactElement {
   const content = (
     <>
@@ -80,7 +83,7 @@ export function ListItem({
   if (!onPress) return <View style={styles.row}>{content}</View>;
   const label = [title, subtitle, status?.label, value, badge?.label].filter(Boolean).join(', ');
   return (
-    <Touchable label={label} onPress={onPress} style={styles.row}>
+    <Touchable label={label} accessibilityHint={description} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   );

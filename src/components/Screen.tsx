@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,6 +25,8 @@ export function Screen({
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
+  // At large text sizes a footer could fill the screen, so it scrolls beyond this height.
+  const maxFooterHeight = useWindowDimensions().height / 2;
 
   return (
     <View
@@ -37,12 +39,16 @@ export function Screen({
       <View style={styles.content}>{children}</View>
       {Boolean(footer) && (
         <KeyboardStickyView offset={{ opened: bottomClearance - spacing.md }}>
-          <View
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="always"
+            scrollsToTop={false}
             onLayout={onFooterLayout}
-            style={[styles.footer, { paddingBottom: bottomClearance }]}
+            style={{ flexGrow: 0, maxHeight: maxFooterHeight }}
+            contentContainerStyle={[styles.footer, { paddingBottom: bottomClearance }]}
           >
             {footer}
-          </View>
+          </ScrollView>
         </KeyboardStickyView>
       )}
     </View>

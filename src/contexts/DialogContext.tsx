@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { type ButtonVariant } from '@/components/Button';
 import { Dialog, type DialogProps } from '@/components/Dialog';
+import { Column } from '@/components/Layout';
 import { type Option } from '@/components/options';
 
 import { createRequiredContext } from './createRequiredContext';
@@ -77,7 +78,9 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <DialogContext value={value}>
-      {children}
+      <Column isFlexible collapsable={false} aria-hidden={visibleDialog !== undefined}>
+        {children}
+      </Column>
       {visibleDialog && <Dialog {...visibleDialog} />}
     </DialogContext>
   );

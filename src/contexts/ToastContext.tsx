@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { Toast, type ToastProps } from '@/components/Toast';
 
 import { createRequiredContext } from './createRequiredContext';
@@ -23,9 +23,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     [],
   );
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATIONS_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);

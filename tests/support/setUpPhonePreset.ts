@@ -21,7 +21,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 setUpTests();
 
 /** Warnings that libraries print under Jest whatever the app does. */
-const EXPECTED_WARNING = /^(InteractionManager has been deprecated|Couldn't find the scrollable node)/;
+const EXPECTED_WARNING =
+  /^(InteractionManager has been deprecated|Couldn't find the scrollable node)/;
 const printWarning = console.warn;
 
 console.warn = (...parameters) => {

@@ -34,5 +34,8 @@ export function getEntryFilter({
 }
 
 export function getContactSearchDocument(contact: ContactSummary): SearchDocument {
-  return { title: contact.name, details: [contact.role, contact.company, contact.source].join(' ') };
+  return {
+    title: contact.name,
+    details: [contact.role, contact.company, contact.source].join(' '),
+  };
 }

@@ -20,6 +20,7 @@ export function FailureBanner({ title, failure, onRetry }: FailureBannerProps): 
   const isOffline = failure === 'offline';
   return (
     <Banner
+      isAnnounced
       tone={isOffline ? 'warning' : 'danger'}
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={isOffline ? OFFLINE_MESSAGE : title}

@@ -35,6 +35,7 @@ export function CaseRow({ caseStudy, progress }: CaseStatus): ReactElement {
   return (
     <ListItem
       title={title}
+      description={summary}
       subtitle={joinDetails(industry, formatTimeLimit(caseStudy), isLocked && 'Premium')}
       status={getStatusBadge(timer, isComplete)}
       trailingIcon={isLocked ? 'lock-closed' : 'chevron-forward'}

@@ -9,12 +9,18 @@ export function CheckSummary({ checks }: { checks: readonly AnswerCheck[] }): Re
 
   if (answeredCount === 0) {
     return (
-      <Banner tone="info" icon="information-circle-outline" title="Enter at least one figure" />
+      <Banner
+        isAnnounced
+        tone="info"
+        icon="information-circle-outline"
+        title="Enter at least one figure"
+      />
     );
   }
   if (correctCount < answeredCount) {
     return (
       <Banner
+        isAnnounced
         tone="warning"
         icon="alert-circle-outline"
         title={`${correctCount} of ${answeredCount} correct`}
@@ -23,5 +29,5 @@ export function CheckSummary({ checks }: { checks: readonly AnswerCheck[] }): Re
     );
   }
   const title = correctCount === checks.length ? 'Your model ties out' : 'Correct so far';
-  return <Banner tone="success" icon="checkmark-circle-outline" title={title} />;
+  return <Banner isAnnounced tone="success" icon="checkmark-circle-outline" title={title} />;
 }

@@ -22,6 +22,7 @@ export function ContactRow({ contact, excerpt, ...itemProps }: ContactRowProps):
     <ListItem
       {...itemProps}
       title={contact.name}
+      description={excerpt}
       maxLineCount={2}
       trailingIcon={itemProps.value === undefined ? 'chevron-forward' : null}
       leading={<Avatar name={contact.name} />}

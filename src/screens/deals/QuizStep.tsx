@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { HeroCard } from '@/components/HeroCard';
 import { HeroHeading } from '@/components/HeroHeading';
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { Column, Row } from '@/components/Layout';
 import { MetricCards } from '@/components/MetricCards';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -46,6 +47,10 @@ export function QuizStep({
     resolver: zodResolver(createAnswerSchema(question.unit)),
   });
 
+  useAnnouncement(
+    response ? `${formatFigure(question)}. ${getResponseBadge(response).label}` : undefined,
+  );
+
   function revealFigure(answer: number | null): void {
     playFeedback('impact');
     setResponse(gradeQuizAnswer(question, answer));
@@ -74,17 +79,15 @@ export function QuizStep({
         </Row>
       </HeroCard>
       {response ? (
-        <Column aria-live="polite">
-          <MetricCards
-            metrics={[
-              {
-                label: question.label,
-                value: formatFigure(question),
-                badge: getResponseBadge(response),
-              },
-            ]}
-          />
-        </Column>
+        <MetricCards
+          metrics={[
+            {
+              label: question.label,
+              value: formatFigure(question),
+              badge: getResponseBadge(response),
+            },
+          ]}
+        />
       ) : (
         <Column gap="xs">
           <FormNumberField

@@ -8,6 +8,9 @@ import { MIN_TOUCH_SIZE } from '@/theme/spacing';
 
 import { EntryCard } from './EntryCard';
 
+/** A drag that started after a quick tap had ended would never be released. */
+const HANDLE_DELAY_MS = 100;
+
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
   { name: 'moveDown', label: 'Move down' },
@@ -19,7 +22,7 @@ interface DraggableEntryCardProps {
   onMove: (offset: number) => void;
 }
 
-/** A drag starts from the handle at once, or from anywhere on the card after a long press. */
+/** A drag starts from the handle, or from anywhere on the card after a long press. */
 export function DraggableEntryCard({ entry, onMove }: DraggableEntryCardProps): ReactElement {
   const startDrag = useReorderableDrag();
   return (
@@ -35,7 +38,8 @@ export function DraggableEntryCard({ entry, onMove }: DraggableEntryCardProps): 
           aria-hidden
           tabIndex={-1}
           testID={`drag-handle-${entry.id}`}
-          onPressIn={startDrag}
+          delayLongPress={HANDLE_DELAY_MS}
+          onLongPress={startDrag}
           style={styles.handle}
         >
           <Icon name="reorder-two-outline" color="secondary" />

@@ -63,7 +63,7 @@ export function Paywall(): ReactElement {
       header={<ScreenHeader isTask />}
       footer={
         <>
-          {notice && <Banner {...NOTICE_BANNERS[notice]} />}
+          {notice && <Banner {...NOTICE_BANNERS[notice]} isAnnounced />}
           {selectedPlan && (
             <>
               <Button

@@ -21,7 +21,7 @@ export function FilterSummary({
 }: FilterSummaryProps): ReactElement {
   return (
     <Row>
-      <AppText variant="caption" color="secondary" aria-live="polite" isFlexible>
+      <AppText variant="caption" color="secondary" isFlexible>
         {joinDetails(
           formatCount(questionCount, 'question'),
           category && QUESTION_CATEGORY_LABELS[category],

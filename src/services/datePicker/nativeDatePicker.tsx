@@ -25,6 +25,7 @@ export function IosInlinePicker({ mode, value, onChange }: InlinePickerProps): R
   return (
     <DateTimePicker
       display="inline"
+      style={{ alignSelf: 'center' }}
       mode={mode}
       value={value}
       onValueChange={(_event, date) => onChange(date)}
