@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { type NoteEdit } from '@/domain/sync/rebaseEdit';
 import { mergeNotes } from '@/domain/text/mergeNotes';
 
 import { type Mutation } from './useDatabaseMutation';
@@ -17,10 +18,11 @@ interface AutosavedText {
  * Edits `storedText` and saves it during typing, on unmount and when the app leaves the foreground.
  * Give the component a `key` if the record that it edits can change.
  */
-export function useAutosavedText(storedText: string, saveText: Mutation<string>): AutosavedText {
+export function useAutosavedText(storedText: string, saveText: Mutation<NoteEdit>): AutosavedText {
   const [draft, setDraft] = useState<string | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const unsavedTextRef = useRef<string | null>(null);
+  const originalTextRef = useRef(storedText);
   const submittedTextsRef = useRef<string[]>([]);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -30,7 +32,10 @@ export function useAutosavedText(storedText: string, saveText: Mutation<string>)
     const text = unsavedTextRef.current;
     if (text === null) return;
     submittedTextsRef.current.push(text);
-    const { isSaved } = await saveText(text);
+    const original = originalTextRef.current;
+    originalTextRef.current = text;
+    const { isSaved } = await saveText({ original, text });
+    if (!isSaved) originalTextRef.current = original;
     if (isSaved && unsavedTextRef.current === text) unsavedTextRef.current = null;
     setHasFailed(!isSaved);
   }
@@ -42,6 +47,7 @@ export function useAutosavedText(storedText: string, saveText: Mutation<string>)
       submittedTextsRef.current.splice(0, submittedIndex + 1);
       return;
     }
+    originalTextRef.current = text;
     const unsavedText = unsavedTextRef.current;
     unsavedTextRef.current = unsavedText === null ? null : mergeNotes(text, unsavedText);
     setDraft(unsavedTextRef.current);

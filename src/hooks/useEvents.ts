@@ -7,7 +7,7 @@ import {
   updateEvent,
 } from '@/database/repositories/eventRepository';
 import { type InterviewEvent, type InterviewEventValues } from '@/domain/events/interviewEvent';
-import { type RecordEdit } from '@/domain/sync/rebaseEdit';
+import { type NoteEdit, type RecordEdit } from '@/domain/sync/rebaseEdit';
 
 import { type Mutation, useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery, useDatabaseSnapshot } from './useDatabaseQuery';
@@ -34,10 +34,8 @@ export function useUpdateEvent(): Mutation<RecordEdit<InterviewEvent>> {
   return useDatabaseMutation(['events'], updateEvent);
 }
 
-export function useSaveDebrief(id: string): Mutation<string> {
-  return useDatabaseMutation(['events'], (context, debrief) =>
-    saveDebrief(context, { id, debrief }),
-  );
+export function useSaveDebrief(id: string): Mutation<NoteEdit> {
+  return useDatabaseMutation(['events'], (context, edit) => saveDebrief(context, id, edit));
 }
 
 export function useDeleteEvent(): Mutation<string> {

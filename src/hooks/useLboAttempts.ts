@@ -13,6 +13,7 @@ import { type LboAnswers } from '@/domain/lbo/attempts/answerParts';
 import { type AttemptRequest } from '@/domain/lbo/attempts/createLboAttempt';
 import { type LboAttempt } from '@/domain/lbo/attempts/lboAttempt';
 import { type LboProgress, listLboProgress } from '@/domain/lbo/attempts/lboProgress';
+import { type NoteEdit } from '@/domain/sync/rebaseEdit';
 
 import { type Mutation, useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -49,9 +50,10 @@ export function useSaveLboAnswers(id: string): Mutation<LboAnswers> {
   );
 }
 
-export function useSaveLboNotes(id: string): Mutation<string> {
-  return useDatabaseMutation(['lboAttempts'], (context, notes) =>
-    updateLboAttempt(context, id, { notes }),
+/** A running attempt does not sync, so its notes need no rebase. */
+export function useSaveLboNotes(id: string): Mutation<NoteEdit> {
+  return useDatabaseMutation(['lboAttempts'], (context, { text }) =>
+    updateLboAttempt(context, id, { notes: text }),
   );
 }
 

@@ -1,5 +1,6 @@
-import { getNote, saveNote } from '@/database/repositories/noteRepository';
+import { getNote, updateNote } from '@/database/repositories/noteRepository';
 import { type NoteSubject } from '@/domain/notes/contentNote';
+import { type NoteEdit } from '@/domain/sync/rebaseEdit';
 
 import { type Mutation, useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -10,8 +11,8 @@ export function useNote(subject: NoteSubject, id: string): string | undefined {
   );
 }
 
-export function useSaveNote(subject: NoteSubject, id: string): Mutation<string> {
-  return useDatabaseMutation(['notes'], (context, notes) =>
-    saveNote(context, { subject, id, notes }),
+export function useSaveNote(subject: NoteSubject, id: string): Mutation<NoteEdit> {
+  return useDatabaseMutation(['notes'], (context, edit) =>
+    updateNote(context, { subject, id, edit }),
   );
 }

@@ -1,7 +1,7 @@
 import { eq, type SQL } from 'drizzle-orm';
 
 import { type InterviewEvent, type InterviewEventValues } from '@/domain/events/interviewEvent';
-import { type RecordEdit } from '@/domain/sync/rebaseEdit';
+import { type NoteEdit, rebaseNote, type RecordEdit } from '@/domain/sync/rebaseEdit';
 
 import { type ReadContext, type WriteContext } from '../Database';
 import {
@@ -41,11 +41,13 @@ export async function updateEvent(
   await saveEvent(context, await getEditedRecord(context, table, edit));
 }
 
-export function saveDebrief(
+export async function saveDebrief(
   context: WriteContext,
-  { id, debrief }: Pick<InterviewEvent, 'id' | 'debrief'>,
+  id: string,
+  edit: NoteEdit,
 ): Promise<void> {
-  return updateRecords(context, table, eq(table.id, id), { debrief });
+  const debrief = rebaseNote(edit, (await findEvent(context, id))?.debrief ?? '');
+  await updateRecords(context, table, eq(table.id, id), { debrief });
 }
 
 export function deleteEventsWhere(context: WriteContext, where: SQL): Promise<void> {

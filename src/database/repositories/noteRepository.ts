@@ -1,4 +1,5 @@
 import { type NoteSubject } from '@/domain/notes/contentNote';
+import { type NoteEdit, rebaseNote } from '@/domain/sync/rebaseEdit';
 
 import { type ReadContext, type WriteContext } from '../Database';
 import { findRecord, saveRecords } from '../records';
@@ -19,4 +20,12 @@ export function saveNote(
   { subject, id, notes }: { subject: NoteSubject; id: string; notes: string },
 ): Promise<void> {
   return saveRecords(context, NOTE_TABLES[subject], [{ id, notes }]);
+}
+
+export async function updateNote(
+  context: WriteContext,
+  { subject, id, edit }: { subject: NoteSubject; id: string; edit: NoteEdit },
+): Promise<void> {
+  const notes = rebaseNote(edit, await getNote(context, subject, id));
+  await saveNote(context, { subject, id, notes });
 }

@@ -8,6 +8,17 @@ export interface RecordEdit<Fields> {
   values: Partial<Fields>;
 }
 
+/** An edited note, with the stored text that the edit started from. */
+export interface NoteEdit {
+  original: string;
+  text: string;
+}
+
+/** Returns the note to store. If `current` is no longer `original`, it keeps both texts. */
+export function rebaseNote({ original, text }: NoteEdit, current: string): string {
+  return current === original ? text : mergeNotes(current, text);
+}
+
 /**
  * Applies to `current` only the fields that the form changed, so that saving does not undo a sync
  * that arrived while the form was open. A note that both sides changed keeps both texts.

@@ -1,6 +1,7 @@
 import { type ReactElement } from 'react';
 
 import { NoteField } from '@/components/NoteField';
+import { type NoteEdit } from '@/domain/sync/rebaseEdit';
 import { useAutosavedText } from '@/hooks/useAutosavedText';
 import { type Mutation } from '@/hooks/useDatabaseMutation';
 
@@ -8,7 +9,7 @@ interface AutosavedNoteFieldProps {
   label: string;
   placeholder: string;
   storedText: string;
-  onSave: Mutation<string>;
+  onSave: Mutation<NoteEdit>;
 }
 
 /** A note with no save button. Give it the record's id as its `key`. */
