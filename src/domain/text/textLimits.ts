@@ -8,11 +8,17 @@ export const MAX_NOTE_LENGTH = 5000;
 /** Sync concatenates notes that two devices wrote, so a stored note can exceed the typed limit. */
 export const MAX_MERGED_NOTE_LENGTH = 20_000;
 
+/** Counts UTF-16 code units, as firestore.rules does. Zod's `max` counts code points. */
+function limitLength(schema: z.ZodString, maximum: number): z.ZodString {
+  return schema.superRefine((text, context) => {
+    if (text.length <= maximum) return;
+    const message = `Use ${formatNumber(maximum)} characters or fewer.`;
+    context.addIssue({ code: 'too_big', origin: 'string', maximum, message });
+  });
+}
+
 function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, `Use ${formatNumber(maxLength)} characters or fewer.`);
+  return limitLength(z.string().trim(), maxLength);
 }
 
 /** A required name of 1 to 80 characters after trimming. */
@@ -24,7 +30,7 @@ export function createNameSchema(emptyMessage: string): z.ZodString {
 export const lineSchema = createTextSchema(MAX_LINE_LENGTH);
 
 /** A note as stored. The note field enforces the lower limit of `getNoteLimit` while typing. */
-export const noteSchema = z.string().max(MAX_MERGED_NOTE_LENGTH);
+export const noteSchema = limitLength(z.string(), MAX_MERGED_NOTE_LENGTH);
 
 /** Returns the length limit for editing `storedText`, so that a merged note stays editable. */
 export function getNoteLimit(storedText: string): number {
