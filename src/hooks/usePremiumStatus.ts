@@ -35,11 +35,11 @@ export function usePremiumStatus(): PremiumStatus {
   const settings = useDeviceSettings();
   const now = useCurrentTime();
   const [storeAnswer, setStoreAnswer] = useState<StoreAnswer>('unavailable');
-  const answerCountRef = useRef(0);
+  const latestRequestIdRef = useRef(0);
 
   const applyStoreAnswer = useCallback(
     async (entitlement: Entitlement | null): Promise<void> => {
-      answerCountRef.current += 1;
+      latestRequestIdRef.current += 1;
       setStoreAnswer(entitlement);
       try {
         await database.write((context) => cacheEntitlement(context, entitlement));
@@ -53,10 +53,11 @@ export function usePremiumStatus(): PremiumStatus {
   );
 
   const checkEntitlement = useCallback(() => {
-    const answerCount = answerCountRef.current;
+    latestRequestIdRef.current += 1;
+    const requestId = latestRequestIdRef.current;
     void fetchStoreAnswer(billing, network).then((answer) => {
-      // A purchase that completed during this check is the newer answer.
-      if (answerCount !== answerCountRef.current) return;
+      // A later check, or a purchase that completed during this one, has the newer answer.
+      if (requestId !== latestRequestIdRef.current) return;
       if (answer === 'unavailable') setStoreAnswer(answer);
       else void applyStoreAnswer(answer);
     });

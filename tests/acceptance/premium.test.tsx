@@ -85,6 +85,21 @@ describe('a purchase', () => {
 
     expect(await screen.findByText('Active until Feb 8')).toBeOnTheScreen();
   });
+
+  it('activates Premium when the store confirms it during an earlier check', async () => {
+    const { billing, resumeApp, setFakes } = await renderApp({ path: 'me' });
+    const { getEntitlement } = billing;
+    jest.spyOn(billing, 'getEntitlement').mockImplementation(async () => {
+      const entitlement = await getEntitlement();
+      return new Promise((resolve) => setTimeout(() => resolve(entitlement), 100));
+    });
+    await resumeApp();
+
+    await setFakes({ entitlement: 'active' });
+    await advanceTimers();
+
+    expect(screen.getByText('Active until Feb 8')).toBeOnTheScreen();
+  });
 });
 
 it.each([
