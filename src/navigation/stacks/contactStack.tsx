@@ -32,7 +32,11 @@ export const contactScreens = (
     <RootStack.Screen name="Contacts" component={ContactListScreen} />
     <RootStack.Screen name="Contact" component={ContactScreen} />
     <RootStack.Screen name="NewContact" component={NewContactScreen} />
-    <RootStack.Screen name="EditContact" component={EditContactScreen} />
+    <RootStack.Screen
+      name="EditContact"
+      component={EditContactScreen}
+      getId={({ params }) => params.contactId}
+    />
     <RootStack.Screen name="NewOutreach" component={NewOutreachScreen} />
     <RootStack.Screen name="EditOutreach" component={EditOutreachScreen} />
   </RootStack.Group>

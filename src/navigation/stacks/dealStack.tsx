@@ -30,7 +30,11 @@ export const dealScreens = (
     <RootStack.Screen name="Deals" component={DealListScreen} />
     <RootStack.Screen name="Deal" component={DealScreen} />
     <RootStack.Screen name="NewDeal" component={NewDealScreen} />
-    <RootStack.Screen name="EditDeal" component={EditDealScreen} />
+    <RootStack.Screen
+      name="EditDeal"
+      component={EditDealScreen}
+      getId={({ params }) => params.dealId}
+    />
     <RootStack.Screen name="DealQuiz" component={DealQuizScreen} />
     <RootStack.Screen name="DealLbo" component={DealLboScreen} />
   </RootStack.Group>
