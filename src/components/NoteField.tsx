@@ -27,7 +27,8 @@ export function NoteField({
   const isNearLimit = value.length >= limit * COUNTER_THRESHOLD;
 
   function handleChangeText(text: string): void {
-    if (text.length > limit) {
+    // A merged note can already exceed `limit`, and shortening it must stay possible.
+    if (text.length > limit && text.length > value.length) {
       setLimitError(
         `That would make this note ${formatNumber(text.length)} characters, so it wasn't added. The limit is ${formatNumber(limit)}.`,
       );

@@ -78,6 +78,18 @@ it('saves a note whose first autosave failed once storage recovers', async () =>
   expect(screen.getByLabelText('Debrief')).toHaveDisplayValue('Typed text');
 });
 
+it('accepts a deletion from a merged note that exceeds 20,000 characters', async () => {
+  await renderApp({
+    path: 'events/event',
+    pipelineEntries: [buildPipelineEntry()],
+    events: [buildEvent({ debrief: 'x'.repeat(20_002) })],
+  });
+
+  await enterText('Debrief', 'x'.repeat(20_001));
+
+  expect(screen.getByText('20,001 of 20,000')).toBeOnTheScreen();
+});
+
 it('opens the data on Retry after the database failed to open', async () => {
   const { setFakes } = await renderApp({
     path: 'contacts',
