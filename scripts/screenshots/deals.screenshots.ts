@@ -8,7 +8,7 @@ test('the first deal', async ({ page }) => {
   await openPreview(page, 'deals');
   await captureScreen(page, 'deals-empty');
   await clickButton(page, 'Add deal');
-  await fillField(page, 'Revenue', '1,237');
+  await fillField(page, 'Revenue', '1,23,7');
   await clickButton(page, 'Save');
   await captureScreen(page, 'deal-form-invalid');
   await fillField(

@@ -49,13 +49,11 @@ export function parseNumberInput(text: string, unit: NumberUnit): ParsedNumberIn
   }
 
   const factor = SUFFIX_FACTORS[unit][parts.suffix];
-  const [number, alternative] = listInterpretations(parts, unit);
-  if (factor === undefined || number === undefined) {
+  const magnitude = parseMagnitude(parts.digits, unit === 'money' && factor === 1);
+  if (factor === undefined || magnitude === null) {
     return invalidResult;
   }
-  if (alternative !== undefined) {
-    return { status: 'ambiguous', message: `Type ${number} or ${alternative}, without the comma.` };
-  }
+  const number = parts.isNegative ? -magnitude : magnitude;
   if (unit === 'percent' && parts.suffix === '' && number !== 0 && Math.abs(number) < 1) {
     const percent = removeFloatError(number * 100);
     return { status: 'ambiguous', message: `Type ${percent} for ${percent}%, or add a % sign.` };
@@ -77,19 +75,8 @@ function splitNumberParts(text: string): NumberParts | null {
   };
 }
 
-/** A comma is a decimal separator or, in money only, a thousands separator. */
-function listInterpretations(parts: NumberParts, unit: NumberUnit): number[] {
-  const { digits, hasCurrencySymbol, isNegative } = parts;
-  const isGrouped = unit === 'money' && GROUPED_DIGITS.test(digits);
-  // The app itself prints `$1,237M`, so that notation has one meaning.
-  const isAppNotation = isGrouped && hasCurrencySymbol;
-
-  const magnitudes: number[] = [];
-  if (isGrouped) {
-    magnitudes.push(Number(digits.replace(/,/g, '')));
-  }
-  if (UNGROUPED_DIGITS.test(digits) && !isAppNotation) {
-    magnitudes.push(Number(digits.replace(',', '.')));
-  }
-  return magnitudes.map((magnitude) => (isNegative ? -magnitude : magnitude));
+/** In millions, `1,237` is grouped as the app prints it. Any other comma is a decimal separator. */
+function parseMagnitude(digits: string, isInMillions: boolean): number | null {
+  if (isInMillions && GROUPED_DIGITS.test(digits)) return Number(digits.replace(/,/g, ''));
+  return UNGROUPED_DIGITS.test(digits) ? Number(digits.replace(',', '.')) : null;
 }

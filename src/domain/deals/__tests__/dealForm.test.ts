@@ -27,7 +27,7 @@ describe('dealFormSchema', () => {
   it.each<[Record<string, string>, string]>([
     [{ codeName: '  ' }, 'Enter a code name.'],
     [{ revenue: 'abc' }, 'Enter an amount in millions, like 450.'],
-    [{ revenue: '1,237' }, 'Type 1237 or 1.237, without the comma.'],
+    [{ revenue: '1,23,7' }, 'Enter an amount in millions, like 450.'],
     [{ revenue: '450000000' }, 'Enter it in millions: 450 for $450M.'],
     [{ revenue: '0.0000001' }, 'Use 4 decimals or fewer.'],
     [{ debt: '-1' }, 'Enter zero or more.'],
