@@ -1,9 +1,8 @@
-import { useMemo } from 'react';
-
 import { useContent } from '@/contexts/ContentContext';
 import {
   type Firm,
   type FirmCategory,
+  getFirmNameDocument,
   getFirmSearchDocument,
   sortTargetsFirst,
 } from '@/domain/firms/firm';
@@ -20,17 +19,22 @@ export function useHeadhunter(headhunterId: string | null): Headhunter | undefin
   return useContent('headhunters').find((headhunter) => headhunter.id === headhunterId);
 }
 
-/** Lists the firms in `category`: by relevance for a `query`, and otherwise target segments first. */
+/** Lists the firms in `category`: name matches by relevance, then the rest with target segments first. */
 export function useFirmDirectory(
   query: string,
   category: FirmCategory | null,
 ): readonly Firm[] | undefined {
   const targetCategories = usePreferences()?.targetCategories;
-  const matches = useSearch(useContent('firms'), getFirmSearchDocument, query);
-  const isSearching = query.trim() !== '';
+  const firms = useContent('firms');
+  const matches = new Set(useSearch(firms, getFirmSearchDocument, query));
+  const nameMatches = useSearch(firms, getFirmNameDocument, query);
+  if (!targetCategories) return undefined;
 
-  return useMemo(() => {
-    if (category) return matches.filter((firm) => firm.category === category);
-    return isSearching ? matches : targetCategories && sortTargetsFirst(matches, targetCategories);
-  }, [matches, category, isSearching, targetCategories]);
+  const rankedFirms = new Set([
+    ...(query.trim() === '' ? [] : nameMatches),
+    ...sortTargetsFirst(firms, targetCategories),
+  ]);
+  return [...rankedFirms].filter(
+    (firm) => matches.has(firm) && (category === null || firm.category === category),
+  );
 }

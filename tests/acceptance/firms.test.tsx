@@ -34,6 +34,14 @@ it('opens the existing entry of a firm that is already in the pipeline', async (
   expect(screen.getByText('5/7')).toBeOnTheScreen();
 });
 
+it('lists a target segment first among the firms that match a strategy', async () => {
+  await renderApp({ path: 'firms', preferences: { targetCategories: ['growth'] } });
+
+  await enterText('Search firms', 'software nyc');
+
+  expect(screen.getAllByText(/ · \$/)[0]).toHaveTextContent(/^Growth/);
+});
+
 it('names the query and the filter when nothing matches', async () => {
   await renderApp({ path: 'firms' });
 

@@ -1,7 +1,7 @@
 import { getCompanyKey } from '@/domain/firms/createFirmMatcher';
 import { type Firm, FIRM_CATEGORY_LABELS } from '@/domain/firms/firm';
 import { type Headhunter } from '@/domain/firms/headhunter';
-import { type EntrySummary } from '@/domain/pipeline/entrySummary';
+import { type PipelineEntry } from '@/domain/pipeline/pipelineEntry';
 import { joinDetails } from '@/domain/text/joinDetails';
 
 import { type Employer, getEntryEmployer, NO_EMPLOYER } from './contact';
@@ -24,16 +24,18 @@ export function toFirmOption(firm: Firm): EmployerOption {
   };
 }
 
-export function toHeadhunterOption({ id, name }: Headhunter): EmployerOption {
+export function toHeadhunterOption({ id, name, aliases }: Headhunter): EmployerOption {
   return {
     id: `headhunter:${id}`,
-    names: [name],
+    names: [name, ...aliases],
     caption: 'Headhunter',
     employer: { ...NO_EMPLOYER, company: name, headhunterId: id },
   };
 }
 
-export function toEntryOption(entry: EntrySummary): EmployerOption {
+export function toEntryOption(
+  entry: Pick<PipelineEntry, 'id' | 'firmId' | 'firmName'>,
+): EmployerOption {
   return {
     id: `entry:${entry.id}`,
     names: [entry.firmName],

@@ -1,6 +1,6 @@
 import { groupByKey } from '@/domain/collections/collections';
-import { type Employer, getEntryEmployer, NO_EMPLOYER } from '@/domain/contacts/contact';
-import { toFirmOption, toHeadhunterOption } from '@/domain/contacts/employerOptions';
+import { type Employer, NO_EMPLOYER } from '@/domain/contacts/contact';
+import { toEntryOption, toFirmOption, toHeadhunterOption } from '@/domain/contacts/employerOptions';
 import { createFirmMatcher, getCompanyKey } from '@/domain/firms/createFirmMatcher';
 
 import { type ImportContext } from './previewRow';
@@ -17,10 +17,10 @@ export function createEmployerMatcher({
   const matchFirm = createFirmMatcher(firms);
   const otherEmployersByKey = groupByKey(
     [
-      ...entries.filter((entry) => entry.firmId === null).map(getEntryEmployer),
-      ...headhunters.map((headhunter) => toHeadhunterOption(headhunter).employer),
-    ],
-    (employer) => getCompanyKey(employer.company) || null,
+      ...entries.filter((entry) => entry.firmId === null).map(toEntryOption),
+      ...headhunters.map(toHeadhunterOption),
+    ].flatMap(({ names, employer }) => names.map((name) => ({ name, employer }))),
+    ({ name }) => getCompanyKey(name) || null,
   );
   const cache = new Map<string, Employer>();
 
@@ -28,7 +28,7 @@ export function createEmployerMatcher({
     const firm = matchFirm(company);
     if (firm) return toFirmOption(firm).employer;
     const [match, otherMatch] = otherEmployersByKey.get(getCompanyKey(company)) ?? [];
-    return match && !otherMatch ? match : { ...NO_EMPLOYER, company };
+    return match && !otherMatch ? match.employer : { ...NO_EMPLOYER, company };
   }
 
   return (company) => {

@@ -1,4 +1,5 @@
 import { pipelineEntrySchema, type PipelineEntryValues } from '@/domain/pipeline/pipelineEntry';
+import { STAGE_LABELS } from '@/domain/pipeline/stage';
 
 import { type CsvColumn, mapColumns } from './columnMapping';
 import { readCsvTable } from './csvTable';
@@ -45,7 +46,7 @@ function parseEntry(
 
   const stage = parseStage(stageText);
   if (stage === null) {
-    const reason = `${quoteCell(stageText)} isn't a stage. Use one like Target or First round.`;
+    const reason = `${quoteCell(stageText)} isn't a stage. Use one of: ${Object.values(STAGE_LABELS).join(', ')}.`;
     return { rowNumber, cells, reason };
   }
 

@@ -5,9 +5,9 @@ import { getLabelKey } from './csvFields';
 /** "Passed" and "Declined" are absent because they do not say which side ended the process. */
 const STAGE_ALIASES: Record<Stage, string[]> = {
   target: ['Targeting', 'Not started', 'To contact', 'Researching'],
-  reachedOut: ['Contacted', 'Emailed', 'Applied', 'Outreach', 'Networking'],
+  reachedOut: ['Contacted', 'Emailed', 'Applied', 'Outreach', 'Networking', 'Coffee chat'],
   headhunterCall: ['Headhunter', 'HH call', 'Recruiter call', 'Recruiter screen'],
-  firstRound: ['1st round', 'Round 1', 'R1', 'First interview', '1st interview'],
+  firstRound: ['1st round', 'Round 1', 'R1', 'First interview', '1st interview', 'Interviewing'],
   modelingTest: ['Modelling test', 'Model test', 'LBO test', 'Case study'],
   superday: ['Final round', 'Finals'],
   offer: ['Offered', 'Offer received'],

@@ -27,6 +27,12 @@ export const FIRM_CATEGORY_LABELS: Record<FirmCategory, string> = {
 
 const UNREPORTED_AUM = 'Not reported';
 
+const CITY_ABBREVIATIONS: Record<string, string> = {
+  'New York': 'NYC',
+  'San Francisco': 'SF',
+  'Los Angeles': 'LA',
+};
+
 export const firmSchema = z.object({
   id: contentIdSchema,
   name: contentTextSchema,
@@ -49,11 +55,19 @@ export function formatFirmCaption({ category, aumBand }: Firm): string {
   return aumBand === UNREPORTED_AUM ? label : `${label} · ${aumBand}`;
 }
 
+export function getFirmNameDocument(firm: Firm): SearchDocument {
+  return { title: [firm.name, ...firm.aliases].join(' ') };
+}
+
 export function getFirmSearchDocument(firm: Firm): SearchDocument {
-  return {
-    title: [firm.name, ...firm.aliases].join(' '),
-    details: [firm.hqCity, ...firm.strategies].join(' '),
-  };
+  const { hqCity, category, strategies } = firm;
+  const details = [
+    hqCity,
+    CITY_ABBREVIATIONS[hqCity],
+    FIRM_CATEGORY_LABELS[category],
+    ...strategies,
+  ];
+  return { ...getFirmNameDocument(firm), details: details.join(' ') };
 }
 
 export function sortTargetsFirst(

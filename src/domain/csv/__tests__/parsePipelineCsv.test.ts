@@ -22,7 +22,11 @@ describe('stages', () => {
 
   it('rejects a stage that could mean either Rejected or Withdrawn', () => {
     expect(parsePipelineCsv('Firm,Stage\nKKR,Passed').rejectedRows).toMatchObject([
-      { rowNumber: 2, reason: "“Passed” isn't a stage. Use one like Target or First round." },
+      {
+        rowNumber: 2,
+        reason:
+          "“Passed” isn't a stage. Use one of: Target, Reached out, Headhunter call, First round, Modeling test, Superday, Offer, Accepted, Rejected, Withdrawn.",
+      },
     ]);
   });
 });
