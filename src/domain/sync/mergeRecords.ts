@@ -16,6 +16,8 @@ function combineFields(local: SyncRecord, remote: SyncRecord): SyncRecord {
   return {
     ...later,
     ...(later.stage === 'target' && { stage: earlier.stage }),
+    ...(later.followUpAt === null && { followUpAt: earlier.followUpAt }),
+    ...(later.headhunterId === null && { headhunterId: earlier.headhunterId }),
     notes: mergeNotes(earlier.notes ?? '', later.notes ?? ''),
   };
 }

@@ -13,6 +13,8 @@ export interface SyncRecord {
   creationId?: string;
   notes?: string;
   stage?: Stage;
+  followUpAt?: number | null;
+  headhunterId?: string | null;
 }
 
 export interface LocalRecord extends SyncRecord {

@@ -80,3 +80,11 @@ describe('independently created records', () => {
     );
   });
 });
+
+it('keeps a follow-up and a headhunter that a later, independent entry left blank', () => {
+  const entry = { id: 'firm-kkr', deleted: false };
+  const local = { ...entry, creationId: 'b', updatedAt: 2, followUpAt: null, headhunterId: null };
+  const remote = { ...entry, creationId: 'a', updatedAt: 1, followUpAt: 500, headhunterId: 'cpi' };
+
+  expect(mergeRecords(local, remote, 3)).toMatchObject({ followUpAt: 500, headhunterId: 'cpi' });
+});
