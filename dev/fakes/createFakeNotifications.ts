@@ -32,6 +32,8 @@ export function createFakeNotifications(
     async cancelReminder(id) {
       remindersById.delete(id);
     },
+    // The fake keeps no reminder after delivering it.
+    dismissDeliveredReminders: async () => undefined,
     subscribeToTaps(listener) {
       if (launchTap) listener(launchTap);
       return taps.subscribe(listener);

@@ -19,6 +19,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  dismissAllNotificationsAsync: jest.fn(),
   getAllScheduledNotificationsAsync: async () => [],
   getLastNotificationResponse: () => null,
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),

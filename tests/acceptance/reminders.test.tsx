@@ -130,6 +130,16 @@ describe('with notifications allowed', () => {
   });
 });
 
+it('dismisses delivered reminders when all data is deleted', async () => {
+  const { notifications } = await renderApp({ path: 'me' });
+  const dismissReminders = jest.spyOn(notifications, 'dismissDeliveredReminders');
+
+  await pressButton('Delete all my data');
+  await pressButton('Delete everything');
+
+  expect(dismissReminders).toHaveBeenCalled();
+});
+
 it('does not ask for permission at launch', async () => {
   const { notifications } = await renderApp({ pipelineEntries: [ENTRY_WITH_FOLLOW_UP] });
 

@@ -12,6 +12,8 @@ export interface Notifications {
   getScheduledReminders(): Promise<Reminder[]>;
   scheduleReminder(reminder: Reminder): Promise<void>;
   cancelReminder(id: string): Promise<void>;
+  /** Removes delivered reminders from the notification center. */
+  dismissDeliveredReminders(): Promise<void>;
   /** Reports each tap on a reminder once, including the tap that launched the app. */
   subscribeToTaps: Subscribe<RecordLink>;
 }

@@ -99,6 +99,7 @@ export function createExpoNotifications(): Notifications {
     },
     scheduleReminder,
     cancelReminder: (id) => ExpoNotifications.cancelScheduledNotificationAsync(id),
+    dismissDeliveredReminders: () => ExpoNotifications.dismissAllNotificationsAsync(),
     subscribeToTaps,
   };
 }

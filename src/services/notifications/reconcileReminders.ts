@@ -12,7 +12,11 @@ export async function reconcileReminders(
   notifications: Notifications,
   options: { now: number; shouldRenewAll: boolean },
 ): Promise<void> {
-  const { notificationsOn, discreetReminders } = await database.read(getDeviceSettings);
+  const { isOnboarded, notificationsOn, discreetReminders } =
+    await database.read(getDeviceSettings);
+  // After all data is deleted, delivered reminders would still show names.
+  if (!isOnboarded) await notifications.dismissDeliveredReminders();
+
   const isEnabled = notificationsOn && (await notifications.getPermission()) === 'granted';
   const items = isEnabled
     ? await database.read((context) => listAgendaItems(context, toCalendarDay(options.now)))
