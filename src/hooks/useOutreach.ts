@@ -2,7 +2,7 @@ import {
   deleteOutreach,
   findOutreach,
   listContactOutreach,
-  saveOutreach,
+  addOutreach,
   updateOutreach,
 } from '@/database/repositories/outreachRepository';
 import { type Outreach, type OutreachValues } from '@/domain/contacts/outreach';
@@ -22,7 +22,7 @@ export function useOutreachSnapshot(id: string): Outreach | null | undefined {
 }
 
 export function useAddOutreach(): Mutation<OutreachValues> {
-  return useDatabaseMutation(['contacts'], saveOutreach);
+  return useDatabaseMutation(['contacts'], addOutreach);
 }
 
 export function useUpdateOutreach(): Mutation<RecordEdit<Outreach>> {

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { listOutreach } from '@/database/repositories/outreachRepository';
 import { listPipelineEntries } from '@/database/repositories/pipelineRepository';
-import { buildContact, buildOutreach, buildPipelineEntry } from '@tests/support/builders';
+import {
+  buildContact,
+  buildOutreach,
+  buildPipelineEntry,
+  YESTERDAY,
+} from '@tests/support/builders';
 import { enterText, pressButton, pressRadio } from '@tests/support/interactions';
 import { renderApp } from '@tests/support/renderApp';
 
@@ -103,6 +108,32 @@ it('adds outreach to the timeline on the chosen date', async () => {
   expect(
     screen.getByRole('button', { name: 'Coffee, Jan 4. Offered to flag my name' }),
   ).toBeOnTheScreen();
+});
+
+it('rejects outreach dated after today', async () => {
+  const { datePicker } = await renderApp({
+    path: 'contacts/sam/outreach/new',
+    contacts: [SAM_AT_KKR],
+  });
+  datePicker.pickDate.mockResolvedValue(new Date('2027-01-10T09:00'));
+
+  await pressButton(/^Date,/);
+
+  expect(screen.getByText(/^Choose today or earlier/)).toBeOnTheScreen();
+});
+
+it('completes an overdue follow-up when new outreach is logged', async () => {
+  await renderApp({
+    path: 'contacts/sam',
+    contacts: [SAM_AT_KKR],
+    outreach: [buildOutreach({ followUpAt: YESTERDAY })],
+  });
+  expect(screen.getByText('Follow-up overdue')).toBeOnTheScreen();
+
+  await pressButton('Add outreach');
+  await pressButton('Save');
+
+  expect(screen.queryByText('Follow-up overdue')).not.toBeOnTheScreen();
 });
 
 it('deletes one outreach log', async () => {

@@ -1,6 +1,7 @@
-import { desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
 
 import { type Outreach, type OutreachValues } from '@/domain/contacts/outreach';
+import { addCalendarDays, getDayStart } from '@/domain/dates/calendarDay';
 import { type RecordEdit } from '@/domain/sync/rebaseEdit';
 
 import { type ReadContext, type WriteContext } from '../Database';
@@ -12,6 +13,7 @@ import {
   isLive,
   listRecords,
   saveRecords,
+  updateRecords,
 } from '../records';
 import { contactTable, outreachTable as table } from '../schema/contactTables';
 
@@ -46,6 +48,14 @@ export async function saveOutreach(
   { id = context.createId(), ...values }: OutreachValues & { id?: string },
 ): Promise<void> {
   await saveRecords(context, table, [{ ...values, id }]);
+}
+
+/** Adds outreach, which completes the contact's follow-ups that were due on or before its date. */
+export async function addOutreach(context: WriteContext, values: OutreachValues): Promise<void> {
+  const dueTime = Math.min(context.now, getDayStart(addCalendarDays(values.date, 1)));
+  const isCompleted = and(eq(table.contactId, values.contactId), lt(table.followUpAt, dueTime));
+  await updateRecords(context, table, isCompleted, { followUpAt: null });
+  await saveOutreach(context, values);
 }
 
 export async function updateOutreach(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createFollowUpSchema } from '@/domain/agenda/followUpTime';
+import { toCalendarDay } from '@/domain/dates/calendarDay';
 import { noteSchema } from '@/domain/text/textLimits';
 
 export const CHANNELS = ['email', 'call', 'coffee', 'linkedin', 'other'] as const;
@@ -30,7 +31,11 @@ export function createOutreachFormSchema(
   initialValues: OutreachValues,
   now: number,
 ): z.ZodType<OutreachValues, OutreachValues> {
-  return outreachSchema
-    .omit({ id: true })
-    .extend({ followUpAt: createFollowUpSchema(initialValues.followUpAt, now) });
+  return outreachSchema.omit({ id: true }).extend({
+    date: outreachSchema.shape.date.refine(
+      (date) => date === initialValues.date || date <= toCalendarDay(now),
+      'Choose today or earlier. To plan ahead, set a follow-up.',
+    ),
+    followUpAt: createFollowUpSchema(initialValues.followUpAt, now),
+  });
 }

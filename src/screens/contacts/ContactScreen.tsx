@@ -26,7 +26,9 @@ export function ContactScreen({ route, navigation }: ScreenProps<'Contact'>): Re
   const outreach = useContactOutreach(contactId);
   if (!contact || !outreach) return <RecordFallback name="contact" isLoading={contact !== null} />;
 
-  const followUps = outreach.filter((record) => record.followUpAt !== null);
+  const followUps = outreach
+    .filter((record) => record.followUpAt !== null)
+    .sort((first, second) => Number(first.followUpAt) - Number(second.followUpAt));
   return (
     <ScrollScreen
       header={

@@ -36,7 +36,8 @@ export function OutreachForm({
 
   async function changeDate(date: CalendarDay): Promise<void> {
     const time = await pickTime({ title: 'Date', mode: 'date', initialTime: getDayStart(date) });
-    if (time !== null) setValue('date', toCalendarDay(time), { shouldDirty: true });
+    if (time !== null)
+      setValue('date', toCalendarDay(time), { shouldDirty: true, shouldValidate: true });
   }
 
   return (
@@ -45,9 +46,10 @@ export function OutreachForm({
       <Controller
         control={control}
         name="date"
-        render={({ field }) => (
+        render={({ field, fieldState }) => (
           <SelectField
             label="Date"
+            error={fieldState.error?.message}
             icon="calendar-outline"
             value={formatDay(field.value, now)}
             onPress={() => changeDate(field.value)}
