@@ -6,6 +6,7 @@ import {
   setFollowUpTime,
 } from '@/database/repositories/agendaRepository';
 import { type AgendaEvent, type AgendaItem, type FollowUp } from '@/domain/agenda/agendaItem';
+import { addCalendarDays, getDayStart } from '@/domain/dates/calendarDay';
 import { areEventsOverlapping, type EventTiming, getEventEnd } from '@/domain/events/eventTiming';
 import { type InterviewEvent } from '@/domain/events/interviewEvent';
 
@@ -31,6 +32,15 @@ export function useNextEvent(entryId: string): InterviewEvent | undefined {
   const events = useAgendaEvents() ?? [];
   return events.find(({ event }) => event.pipelineEntryId === entryId && getEventEnd(event) > now)
     ?.event;
+}
+
+/** Returns the next event at any firm, if it is today or tomorrow. */
+export function useImminentEvent(): AgendaEvent | undefined {
+  const now = useCurrentTime();
+  const endTime = getDayStart(addCalendarDays(useToday(), 2));
+  return useAgendaEvents()?.find(
+    ({ event }) => getEventEnd(event) > now && event.startsAt < endTime,
+  );
 }
 
 /** Lists the other events, at any firm, that overlap `event`. A new event has no `id`. */

@@ -89,6 +89,14 @@ describe('events', () => {
     expect(screen.getAllByText('Overlaps')).toHaveLength(2);
   });
 
+  it("shows tomorrow's event on Learn", async () => {
+    await renderApp({ pipelineEntries, events: [buildEvent()] });
+
+    expect(
+      screen.getByRole('button', { name: 'KKR, Tomorrow, 9:00 AM · Interview' }),
+    ).toBeOnTheScreen();
+  });
+
   it('counts down to an offer deadline', async () => {
     const deadline = buildEvent({ kind: 'offerDeadline', startsAt: parseTime('2027-01-09T12:00') });
     await renderApp({ path: 'events/event', pipelineEntries, events: [deadline] });

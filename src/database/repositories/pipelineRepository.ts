@@ -1,4 +1,4 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 
 import {
   addToEntry,
@@ -52,20 +52,44 @@ async function allocatePosition(context: WriteContext, move: EntryMove): Promise
   return allocatePosition(context, move);
 }
 
+/** Returns the id of the custom entry named `firmName`, or a new id if there is none. */
+async function getCustomEntryId(context: WriteContext, firmName: string): Promise<string> {
+  const where = and(isNull(table.firmId), sql`${table.firmName} = ${firmName} collate nocase`);
+  const [entry] = await listRecords(context, table, { where });
+  return entry?.id ?? context.createId();
+}
+
+/** Links to a custom entry the contacts at `company` that were added before it. */
+function linkContactsByCompany(
+  context: WriteContext,
+  company: string,
+  pipelineEntryId: string,
+): Promise<void> {
+  const where = and(
+    isNull(contactTable.pipelineEntryId),
+    sql`${contactTable.company} = ${company} collate nocase`,
+  );
+  return updateRecords(context, contactTable, where, { pipelineEntryId });
+}
+
 /**
- * Adds an entry at the top of its stage and returns its id. For a directory firm that already has
+ * Adds an entry at the top of its stage and returns its id. For a firm that already has
  * an entry, it adds `values` to that entry instead.
  */
 export async function addPipelineEntry(
   context: WriteContext,
   values: PipelineEntryValues,
 ): Promise<string> {
-  const id = values.firmId === null ? context.createId() : getFirmEntryId(values.firmId);
+  const id =
+    values.firmId === null
+      ? await getCustomEntryId(context, values.firmName)
+      : getFirmEntryId(values.firmId);
   const storedEntry = await findPipelineEntry(context, id);
   await savePipelineEntry(
     context,
     storedEntry ? addToEntry(storedEntry, values) : { ...values, id },
   );
+  if (values.firmId === null) await linkContactsByCompany(context, values.firmName, id);
   return id;
 }
 

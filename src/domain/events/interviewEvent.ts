@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
 import { z } from 'zod';
 
+import { type Stage } from '@/domain/pipeline/stage';
 import { lineSchema, noteSchema } from '@/domain/text/textLimits';
 
 export const EVENT_KINDS = ['coffeeChat', 'interview', 'modelingTest', 'offerDeadline'] as const;
@@ -34,6 +35,11 @@ export type InterviewEvent = z.infer<typeof interviewEventSchema>;
 /** The debrief is not part of the form: it saves as it is typed on the event's screen. */
 export const eventFormSchema = interviewEventSchema.omit({ id: true, debrief: true });
 export type InterviewEventValues = z.infer<typeof eventFormSchema>;
+
+export function getDefaultEventKind(stage: Stage): EventKind {
+  if (stage === 'offer') return 'offerDeadline';
+  return stage === 'modelingTest' ? 'modelingTest' : 'interview';
+}
 
 /** A new event starts as an interview at the next full hour. */
 export function createEventValues(pipelineEntryId: string, now: number): InterviewEventValues {

@@ -11,7 +11,7 @@ import { type LinkPaths, RootStack } from '../routes';
 export type PipelineParamList = {
   Entry: { entryId: string };
   NewEntry: undefined;
-  EditEntry: { entryId: string };
+  EditEntry: { entryId: string; focus?: 'notes' };
   Agenda: undefined;
   Event: { eventId: string };
   NewEvent: { entryId: string };

@@ -1,30 +1,40 @@
-import { type ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { Chip } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { Row } from '@/components/Layout';
 import { toggleItem } from '@/domain/collections/collections';
 import { getEntryFilter } from '@/domain/contacts/contactSummary';
+import { type PipelineEntry } from '@/domain/pipeline/pipelineEntry';
 import { useEntryContacts } from '@/hooks/useContacts';
-import { usePipelineEntry } from '@/hooks/usePipeline';
 import { useRootNavigation } from '@/navigation/routes';
 
 interface AttendeeFieldProps {
-  entryId: string;
+  entry: PipelineEntry;
   value: string[];
   onChange: (contactIds: string[]) => void;
 }
 
 /** Selects the people at an event from the entry's contacts. */
-export function AttendeeField({
-  entryId,
-  value,
-  onChange,
-}: AttendeeFieldProps): ReactElement | null {
+export function AttendeeField({ entry, value, onChange }: AttendeeFieldProps): ReactElement | null {
   const navigation = useRootNavigation();
-  const entry = usePipelineEntry(entryId);
-  const contacts = useEntryContacts(entry ?? { id: entryId, firmId: null });
-  if (!entry || !contacts) return null;
+  const contacts = useEntryContacts(entry);
+  // Set by "New contact", so that the contact it adds comes back selected.
+  const existingIdsRef = useRef<Set<string>>(null);
+
+  useEffect(() => {
+    const newContact = contacts?.find(({ id }) => existingIdsRef.current?.has(id) === false);
+    if (!newContact) return;
+    existingIdsRef.current = null;
+    onChange([...value, newContact.id]);
+  }, [contacts, onChange, value]);
+
+  function addContact(): void {
+    existingIdsRef.current = new Set(contacts?.map(({ id }) => id));
+    navigation.navigate('NewContact', { ...getEntryFilter(entry), company: entry.firmName });
+  }
+
+  if (!contacts) return null;
 
   return (
     <Field label="Who you meet">
@@ -38,13 +48,7 @@ export function AttendeeField({
             onPress={() => onChange(toggleItem(value, id))}
           />
         ))}
-        <Chip
-          icon="add"
-          label="New contact"
-          onPress={() =>
-            navigation.navigate('NewContact', { ...getEntryFilter(entry), company: entry.firmName })
-          }
-        />
+        <Chip icon="add" label="New contact" onPress={addContact} />
       </Row>
     </Field>
   );

@@ -3,12 +3,18 @@ import { type ReactElement } from 'react';
 import { EmptyCard } from '@/components/EmptyCard';
 import { ListGroup } from '@/components/ListGroup';
 import { Section } from '@/components/Section';
+import { type PipelineEntry } from '@/domain/pipeline/pipelineEntry';
+import { isTerminalStage } from '@/domain/pipeline/stage';
 import { useEntryEvents } from '@/hooks/useEvents';
 import { useRootNavigation } from '@/navigation/routes';
 
 import { EventRow } from './EventRow';
 
-export function EntryEvents({ entryId }: { entryId: string }): ReactElement | null {
+export function EntryEvents({
+  entry: { id: entryId, stage },
+}: {
+  entry: PipelineEntry;
+}): ReactElement | null {
   const navigation = useRootNavigation();
   const events = useEntryEvents(entryId);
   if (!events) return null;
@@ -17,7 +23,7 @@ export function EntryEvents({ entryId }: { entryId: string }): ReactElement | nu
     <Section
       title="Interviews"
       action={{
-        label: 'Add interview',
+        label: stage === 'offer' ? 'Add deadline' : 'Add interview',
         onPress: () => navigation.navigate('NewEvent', { entryId }),
       }}
     >
@@ -29,7 +35,7 @@ export function EntryEvents({ entryId }: { entryId: string }): ReactElement | nu
       ) : (
         <ListGroup>
           {events.map((event) => (
-            <EventRow key={event.id} event={event} />
+            <EventRow key={event.id} event={event} isEntryClosed={isTerminalStage(stage)} />
           ))}
         </ListGroup>
       )}

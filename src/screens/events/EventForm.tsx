@@ -10,9 +10,11 @@ import {
   eventFormSchema,
   type InterviewEventValues,
 } from '@/domain/events/interviewEvent';
+import { usePipelineEntry } from '@/hooks/usePipeline';
 
 import { AttendeeField } from './AttendeeField';
 import { OverlapBanner } from './OverlapBanner';
+import { ClosedEntryBanner } from '../pipeline/ClosedEntryBanner';
 import { DateTimeField } from '../shared/DateTimeField';
 import { FormChipField } from '../shared/FormChipField';
 import { FormScreen, type RecordFormProps } from '../shared/FormScreen';
@@ -34,6 +36,7 @@ export function EventForm({
     resolver: zodResolver(eventFormSchema),
   });
   const { control } = form;
+  const entry = usePipelineEntry(initialValues.pipelineEntryId);
   const [kind, startsAt, durationMinutes] = useWatch({
     control,
     name: ['kind', 'startsAt', 'durationMinutes'],
@@ -49,8 +52,9 @@ export function EventForm({
           <DateTimeField label="Time" value={field.value} onChange={field.onChange} />
         )}
       />
+      {entry && <ClosedEntryBanner stage={entry.stage} />}
       <OverlapBanner event={{ id: initialValues.id, kind, startsAt, durationMinutes }} />
-      {kind !== 'offerDeadline' && (
+      {entry && kind !== 'offerDeadline' && (
         <>
           <Controller
             control={control}
@@ -76,11 +80,7 @@ export function EventForm({
             control={control}
             name="contactIds"
             render={({ field }) => (
-              <AttendeeField
-                entryId={initialValues.pipelineEntryId}
-                value={field.value}
-                onChange={field.onChange}
-              />
+              <AttendeeField entry={entry} value={field.value} onChange={field.onChange} />
             )}
           />
         </>

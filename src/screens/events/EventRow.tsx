@@ -29,14 +29,14 @@ function getStatus(
   return hasOverlap ? { label: 'Overlaps', tone: 'warning', icon: 'warning-outline' } : undefined;
 }
 
-/** Pass `firmName` in a list that mixes firms. */
-export function EventRow({
-  event,
-  firmName,
-}: {
+interface EventRowProps {
   event: InterviewEvent;
+  /** For a list that mixes firms. */
   firmName?: string;
-}): ReactElement {
+  isEntryClosed?: boolean;
+}
+
+export function EventRow({ event, firmName, isEntryClosed }: EventRowProps): ReactElement {
   const navigation = useRootNavigation();
   const now = useCurrentTime();
   const hasOverlap = useOverlappingEvents(event).length > 0;
@@ -57,7 +57,7 @@ export function EventRow({
           tone={getEventEnd(event) > now ? 'info' : 'neutral'}
         />
       }
-      status={getStatus(event, hasOverlap, now)}
+      status={isEntryClosed ? undefined : getStatus(event, hasOverlap, now)}
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
     />
   );

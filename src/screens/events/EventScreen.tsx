@@ -13,6 +13,7 @@ import { formatMinutes } from '@/domain/dates/formatDuration';
 import { formatCountdown } from '@/domain/events/eventTiming';
 import { EVENT_KIND_LABELS, type InterviewEvent } from '@/domain/events/interviewEvent';
 import { type PipelineEntry } from '@/domain/pipeline/pipelineEntry';
+import { isTerminalStage } from '@/domain/pipeline/stage';
 import { joinDetails } from '@/domain/text/joinDetails';
 import { useEntryContacts } from '@/hooks/useContacts';
 import { useInterviewEvent, useSaveDebrief } from '@/hooks/useEvents';
@@ -62,7 +63,7 @@ function EventDetail({
     >
       <HeroCard>
         <Row>
-          {isDeadline ? (
+          {isDeadline && !isTerminalStage(entry.stage) ? (
             <HeroHeading
               label="Time to decide"
               title={formatCountdown(startsAt, now)}

@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 
 import { useCurrentTime } from '@/contexts/ClockContext';
 import { useReminders } from '@/contexts/RemindersContext';
-import { createEventValues } from '@/domain/events/interviewEvent';
+import { createEventValues, getDefaultEventKind } from '@/domain/events/interviewEvent';
 import { useAddEvent } from '@/hooks/useEvents';
 import { useEntrySnapshot } from '@/hooks/usePipeline';
 import { type ScreenProps } from '@/navigation/routes';
@@ -25,7 +25,10 @@ export function NewEventScreen({ route, navigation }: ScreenProps<'NewEvent'>): 
   return (
     <EventForm
       title={entry.firmName}
-      initialValues={createEventValues(entry.id, now)}
+      initialValues={{
+        ...createEventValues(entry.id, now),
+        kind: getDefaultEventKind(entry.stage),
+      }}
       onSave={addEvent}
       onSaved={handleSaved}
     />

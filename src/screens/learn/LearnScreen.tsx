@@ -11,6 +11,7 @@ import { useRootNavigation } from '@/navigation/routes';
 
 import { ContinueCard } from './ContinueCard';
 import { ModuleRow } from './ModuleRow';
+import { NextEventRow } from './NextEventRow';
 import { TodayStrip } from './TodayStrip';
 import { TabScrollScreen } from '../shared/TabScrollScreen';
 
@@ -41,6 +42,7 @@ export function LearnScreen(): ReactElement | null {
     >
       <ContinueCard curriculum={curriculum} />
       <TodayStrip />
+      <NextEventRow />
       <Section title="Curriculum">
         <ListGroup>
           {curriculum.modules.map((module) => (

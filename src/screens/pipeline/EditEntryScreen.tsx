@@ -18,6 +18,7 @@ export function EditEntryScreen({ route }: ScreenProps<'EditEntry'>): ReactEleme
     <EntryForm
       title="Edit entry"
       initialValues={entry}
+      shouldFocusNotes={route.params.focus === 'notes'}
       renderFirmField={({ control }) =>
         entry.firmId === null ? (
           <FormTextField

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement } from 'react';
-import { Controller, useForm, type UseFormReturn } from 'react-hook-form';
+import { Controller, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { useCurrentTime } from '@/contexts/ClockContext';
 import { useContent } from '@/contexts/ContentContext';
 import { createEntryFormSchema, type PipelineEntryValues } from '@/domain/pipeline/pipelineEntry';
 
+import { ClosedEntryBanner } from './ClosedEntryBanner';
 import { STAGE_OPTIONS } from './useStageSheet';
 import { FollowUpField } from '../shared/FollowUpField';
 import { FormNoteField } from '../shared/FormNoteField';
@@ -14,11 +15,13 @@ import { OptionField } from '../shared/OptionField';
 
 interface EntryFormProps<Output> extends RecordFormProps<PipelineEntryValues, Output> {
   renderFirmField: (form: UseFormReturn<PipelineEntryValues>) => ReactElement;
+  shouldFocusNotes?: boolean;
 }
 
 export function EntryForm<Output>({
   initialValues,
   renderFirmField,
+  shouldFocusNotes,
   ...screenProps
 }: EntryFormProps<Output>): ReactElement {
   const headhunterOptions = useContent('headhunters').map(({ id, name }) => ({
@@ -30,6 +33,7 @@ export function EntryForm<Output>({
     resolver: zodResolver(createEntryFormSchema(initialValues, useCurrentTime())),
   });
   const { control } = form;
+  const [stage, followUpAt] = useWatch({ control, name: ['stage', 'followUpAt'] });
 
   return (
     <FormScreen form={form} {...screenProps}>
@@ -47,6 +51,7 @@ export function EntryForm<Output>({
         )}
       />
       <FollowUpField control={control} name="followUpAt" />
+      {followUpAt !== null && <ClosedEntryBanner stage={stage} />}
       <Controller
         control={control}
         name="headhunterId"
@@ -64,6 +69,7 @@ export function EntryForm<Output>({
         control={control}
         name="notes"
         label="Notes"
+        autoFocus={shouldFocusNotes}
         placeholder="Why this firm, and what to ask"
       />
     </FormScreen>

@@ -16,7 +16,7 @@ export function EntryNotes({ entry }: { entry: PipelineEntry }): ReactElement {
       title="Notes"
       action={{
         label: hasNotes ? 'Edit notes' : 'Add notes',
-        onPress: () => navigation.navigate('EditEntry', { entryId: entry.id }),
+        onPress: () => navigation.navigate('EditEntry', { entryId: entry.id, focus: 'notes' }),
       }}
     >
       {hasNotes ? (

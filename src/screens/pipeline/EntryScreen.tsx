@@ -66,7 +66,7 @@ export function EntryScreen({ route, navigation }: ScreenProps<'Entry'>): ReactE
       </HeroCard>
       {isActive && <FollowUpBanner kind="entry" id={entryId} name={firmName} time={followUpAt} />}
       {isActive && (followUpAt !== null || nextEvent) && <RemindersBanner />}
-      <EntryEvents entryId={entryId} />
+      <EntryEvents entry={entry} />
       <EmployerContacts company={firmName} filter={getEntryFilter(entry)} />
       <EntryNotes entry={entry} />
       <EntryLinks entry={entry} />

@@ -14,7 +14,9 @@ import { useStageSheet } from './useStageSheet';
 /** One column per stage. It opens at the first stage that has an entry, and follows a moved card. */
 export function KanbanBoard({ entries }: { entries: readonly EntrySummary[] }): ReactElement {
   const entriesByStage = groupByKey(entries, (entry) => entry.stage);
-  const [initialIndex] = useState(() => STAGES.findIndex((stage) => entriesByStage.has(stage)));
+  const [initialIndex, setInitialIndex] = useState(() =>
+    STAGES.findIndex((stage) => entriesByStage.has(stage)),
+  );
   const openStageSheet = useStageSheet();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<Stage>>(null);
@@ -26,6 +28,7 @@ export function KanbanBoard({ entries }: { entries: readonly EntrySummary[] }): 
     const index = STAGES.indexOf(stage);
     // An animated scroll mounts every column that it passes, so a distant column is shown at once.
     const isAdjacent = Math.abs(index - STAGES.indexOf(entry.stage)) === 1;
+    setInitialIndex(index);
     listRef.current?.scrollToIndex({ index, animated: isAdjacent && !isMotionReduced });
   }
 

@@ -4,6 +4,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { LargeTitleBar } from '@/components/LargeTitleBar';
 import { Column, Row } from '@/components/Layout';
+import { ListGroup } from '@/components/ListGroup';
+import { ListItem } from '@/components/ListItem';
 import { toOptions } from '@/components/options';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -55,6 +57,15 @@ export function PipelineScreen(): ReactElement | null {
   if (entries.length === 0) {
     return (
       <TabScrollScreen header={titleBar}>
+        {dueCount > 0 && (
+          <ListGroup>
+            <ListItem
+              icon="calendar-outline"
+              title="Agenda"
+              onPress={() => navigation.navigate('Agenda')}
+            />
+          </ListGroup>
+        )}
         <EmptyState
           icon="funnel-outline"
           message="No firms yet — add one from the directory."

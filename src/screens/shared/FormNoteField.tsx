@@ -9,7 +9,11 @@ export function FormNoteField<Values extends FieldValues, ParsedValues>({
   control,
   name,
   ...fieldProps
-}: TextControlProps<Values, ParsedValues> & { label: string; placeholder: string }): ReactElement {
+}: TextControlProps<Values, ParsedValues> & {
+  label: string;
+  placeholder: string;
+  autoFocus?: boolean;
+}): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <NoteField

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
@@ -15,7 +16,7 @@ export interface FormDeletion {
   /** The dialog's text, which names what will be deleted. */
   title: string;
   message: string;
-  /** Screens beneath the form that have this id among their parameters close with it. */
+  /** The form closes with every other screen that has this id among its parameters. */
   recordId: string;
   deleteRecord: Mutation<string>;
 }
@@ -75,8 +76,12 @@ export function FormScreen<Values extends FieldValues, ParsedValues, Output>({
     });
     if (!isConfirmed || !(await deleteRecord(recordId)).isSaved) return;
     allowLeave();
-    const previousParams = navigation.getState().routes.at(-2)?.params ?? {};
-    navigation.pop(Object.values(previousParams).includes(recordId) ? 2 : 1);
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter(
+        ({ params = {} }) => !Object.values(params).includes(recordId),
+      );
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
   }
 
   return (

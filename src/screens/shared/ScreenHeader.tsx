@@ -9,9 +9,16 @@ interface ScreenHeaderProps {
   /** A task, such as a form or a review, closes instead of going back. */
   isTask?: boolean;
   trailing?: ReactNode;
+  /** Defaults to going back. */
+  onClose?: () => void;
 }
 
-export function ScreenHeader({ title, isTask = false, trailing }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  isTask = false,
+  trailing,
+  onClose,
+}: ScreenHeaderProps): ReactElement {
   const navigation = useRootNavigation();
   return (
     <TitleBar
@@ -20,7 +27,7 @@ export function ScreenHeader({ title, isTask = false, trailing }: ScreenHeaderPr
         <IconButton
           icon={isTask ? 'close' : 'chevron-back'}
           label={isTask ? 'Close' : 'Back'}
-          onPress={navigation.goBack}
+          onPress={onClose ?? navigation.goBack}
         />
       }
       trailing={trailing}

@@ -71,6 +71,30 @@ it('renames a custom firm on its contacts', async () => {
   expect(await database.read(listContacts)).toMatchObject([{ company: 'Example Peak' }]);
 });
 
+describe('adding a custom firm', () => {
+  const values = { ...EMPTY_ENTRY_VALUES, firmName: 'example ridge' };
+
+  it('returns the existing entry of the same name', async () => {
+    const database = await openSeededDatabase({
+      pipelineEntries: [buildPipelineEntry({ firmId: null })],
+    });
+
+    expect(await database.write((context) => addPipelineEntry(context, values))).toBe(
+      'custom-entry',
+    );
+  });
+
+  it('links a contact who was added at that firm first', async () => {
+    const database = await openSeededDatabase({
+      contacts: [buildContact({ company: 'Example Ridge' })],
+    });
+
+    await database.write((context) => addPipelineEntry(context, values));
+
+    expect(await database.read(listEntrySummaries)).toMatchObject([{ contactCount: 1 }]);
+  });
+});
+
 describe('after an entry is deleted', () => {
   async function openDatabaseWithDeletedEntry() {
     const database = await openSeededDatabase({
