@@ -40,9 +40,11 @@ export function CaseCheckForm({ answerKey }: { answerKey: AnswerKey }): ReactEle
 
   const isEdited = ({ id }: { id: keyof AnswerKey }): boolean => texts[id] !== checkedTexts[id];
   const hasEdits = ANSWER_FIELDS.some(isEdited);
-  useLeaveConfirmation(hasEdits, {
+  const hasMiss = checks.some(({ status }) => status === 'tooHigh' || status === 'tooLow');
+
+  useLeaveConfirmation(hasEdits || hasMiss, {
     title: 'Discard your figures?',
-    message: "You haven't checked them yet.",
+    message: "They aren't saved when you leave this screen.",
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
     isDestructive: true,

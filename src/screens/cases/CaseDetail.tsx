@@ -17,6 +17,12 @@ import { CASE_TAB_OPTIONS, type CaseTab, useCaseTabs } from './useCaseTabs';
 import { AutosavedNoteField } from '../shared/AutosavedNoteField';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
+/** The tabs that give the case away, and so ask first while the timer runs. */
+const SOLUTION_TAB_PROMPTS: Partial<Record<CaseTab, string>> = {
+  strongAnswer: 'Show the strong answer?',
+  mistakes: 'Show the common mistakes?',
+};
+
 export function CaseDetail({ caseStudy, progress }: CaseStatus): ReactElement | null {
   const { confirmAction } = useDialog();
   const { tab, setTab, scrollRef, onScroll } = useCaseTabs();
@@ -27,9 +33,10 @@ export function CaseDetail({ caseStudy, progress }: CaseStatus): ReactElement | 
 
   async function selectTab(nextTab: CaseTab): Promise<void> {
     const { status } = getTimerState(progress, caseStudy.timeLimitSec, Date.now());
-    if (nextTab === 'strongAnswer' && status === 'running') {
+    const title = SOLUTION_TAB_PROMPTS[nextTab];
+    if (title && status === 'running') {
       const isConfirmed = await confirmAction({
-        title: 'Show the strong answer?',
+        title,
         message: 'Your timer is still running, and this gives the case away.',
         confirmLabel: 'Pause and show',
         cancelLabel: 'Keep working',
@@ -40,8 +47,8 @@ export function CaseDetail({ caseStudy, progress }: CaseStatus): ReactElement | 
     setTab(nextTab);
   }
 
-  function hideStrongAnswer(): void {
-    if (tab === 'strongAnswer') setTab('scenario');
+  function hideSolution(): void {
+    if (tab in SOLUTION_TAB_PROMPTS) setTab('scenario');
   }
 
   return (
@@ -60,7 +67,7 @@ export function CaseDetail({ caseStudy, progress }: CaseStatus): ReactElement | 
           />
         </>
       }
-      footer={<CaseTimerBar caseStudy={caseStudy} progress={progress} onStart={hideStrongAnswer} />}
+      footer={<CaseTimerBar caseStudy={caseStudy} progress={progress} onStart={hideSolution} />}
     >
       {tab === 'scenario' && <ScenarioTab caseStudy={caseStudy} />}
       {tab === 'deliverables' && <DeliverablesTab caseStudy={caseStudy} progress={progress} />}

@@ -26,7 +26,7 @@ export function MissedCardsReview({
       card={card}
       header={
         <>
-          <ScreenHeader isTask title="Missed today" />
+          <ScreenHeader isTask title="Missed today" onClose={onFinish} />
           <ProgressRow
             label="Missed cards"
             progress={(index + 1) / missedCards.length}

@@ -22,7 +22,7 @@ interface QuestionDetailProps {
   question: Question;
   rating: Rating | null;
   nextQuestion: Question | undefined;
-  onOpenQuestion: (questionId: string) => void;
+  onOpenQuestion: (question: Question) => void;
 }
 
 /** Starts with the answer hidden. Give it the question's id as its `key`. */
@@ -46,7 +46,7 @@ export function QuestionDetail({
       variant={isRevealed && rating ? 'primary' : 'secondary'}
       label={isRevealed ? 'Next question' : 'Skip'}
       trailingIcon={canAccess(nextQuestion) ? 'arrow-forward' : 'lock-closed'}
-      onPress={() => onOpenQuestion(nextQuestion.id)}
+      onPress={() => onOpenQuestion(nextQuestion)}
     />
   );
 

@@ -2,6 +2,7 @@ import { type ReactElement } from 'react';
 
 import { useContent } from '@/contexts/ContentContext';
 import { useCanAccess } from '@/contexts/PremiumContext';
+import { type Question } from '@/domain/questions/question';
 import { findNextQuestion, resolveQuestions } from '@/domain/questions/questionSequence';
 import { useQuestionStatuses } from '@/hooks/useQuestions';
 import { type ScreenProps } from '@/navigation/routes';
@@ -21,6 +22,12 @@ export function QuestionScreen({
   if (!question) return <RecordFallback name="question" />;
   if (!getStatus) return null;
 
+  function openQuestion(target: Question): void {
+    // A locked question opens above this one, so that closing the Paywall returns here.
+    if (canAccess(target)) navigation.setParams({ questionId: target.id });
+    else navigation.push('Question', { ...route.params, questionId: target.id });
+  }
+
   const sequence = resolveQuestions(questions, route.params.sequenceIds ?? []);
   return (
     <AccessGate item={question}>
@@ -29,7 +36,7 @@ export function QuestionScreen({
         question={question}
         rating={getStatus(question.id).rating}
         nextQuestion={findNextQuestion(sequence, question.id, canAccess)}
-        onOpenQuestion={(questionId) => navigation.setParams({ questionId })}
+        onOpenQuestion={openQuestion}
       />
     </AccessGate>
   );

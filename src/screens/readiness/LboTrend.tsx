@@ -30,7 +30,7 @@ function buildAttemptBar(attempt: LboAttempt): Bar & { result: string } {
 
 export function LboTrend(): ReactElement | null {
   const navigation = useRootNavigation();
-  const attempts = useLboAttempts()?.filter((attempt) => attempt.isAnswered);
+  const attempts = useLboAttempts()?.filter((attempt) => attempt.isAnswered || attempt.timedOut);
   if (!attempts) return null;
 
   const bars = attempts.slice(-MAX_BAR_COUNT).map(buildAttemptBar);
