@@ -1,4 +1,4 @@
-import { getCompanyKey } from '@/domain/firms/createFirmMatcher';
+import { createCompanyMatcher } from '@/domain/firms/companyName';
 import { type Firm, FIRM_CATEGORY_LABELS } from '@/domain/firms/firm';
 import { type Headhunter } from '@/domain/firms/headhunter';
 import { type PipelineEntry } from '@/domain/pipeline/pipelineEntry';
@@ -51,9 +51,6 @@ export function isLinkedEmployer({ firmId, pipelineEntryId, headhunterId }: Empl
 /** Links a name that was typed in full to the one option that has it, as if it had been tapped. */
 export function resolveEmployer(employer: Employer, options: readonly EmployerOption[]): Employer {
   if (isLinkedEmployer(employer) || employer.company === '') return employer;
-  const key = getCompanyKey(employer.company);
-  const [match, ...otherMatches] = options.filter((option) =>
-    option.names.some((name) => getCompanyKey(name) === key),
-  );
-  return match && otherMatches.length === 0 ? match.employer : employer;
+  const matchOption = createCompanyMatcher(options, (option) => option.names);
+  return matchOption(employer.company)?.employer ?? employer;
 }

@@ -1,5 +1,5 @@
 import { type ContactValues } from '@/domain/contacts/contact';
-import { getCompanyKey } from '@/domain/firms/createFirmMatcher';
+import { getCompanyKey } from '@/domain/firms/companyName';
 
 import { getLabelKey } from './csvFields';
 

@@ -1,7 +1,7 @@
-import { groupByKey } from '@/domain/collections/collections';
 import { type Employer, NO_EMPLOYER } from '@/domain/contacts/contact';
 import { toEntryOption, toFirmOption, toHeadhunterOption } from '@/domain/contacts/employerOptions';
-import { createFirmMatcher, getCompanyKey } from '@/domain/firms/createFirmMatcher';
+import { createCompanyMatcher, getCompanyKey } from '@/domain/firms/companyName';
+import { createFirmMatcher } from '@/domain/firms/createFirmMatcher';
 
 import { type ImportContext } from './previewRow';
 
@@ -15,20 +15,19 @@ export function createEmployerMatcher({
   headhunters,
 }: Omit<ImportContext, 'contacts'>): (company: string) => Employer {
   const matchFirm = createFirmMatcher(firms);
-  const otherEmployersByKey = groupByKey(
-    [
-      ...entries.filter((entry) => entry.firmId === null).map(toEntryOption),
-      ...headhunters.map(toHeadhunterOption),
-    ].flatMap(({ names, employer }) => names.map((name) => ({ name, employer }))),
-    ({ name }) => getCompanyKey(name) || null,
+  const customEntries = entries.filter((entry) => entry.firmId === null);
+  const matchOtherOption = createCompanyMatcher(
+    [...customEntries.map(toEntryOption), ...headhunters.map(toHeadhunterOption)],
+    (option) => option.names,
   );
   const cache = new Map<string, Employer>();
 
   function matchEmployer(company: string): Employer {
+    const unlinkedEmployer = { ...NO_EMPLOYER, company };
+    if (getCompanyKey(company) === '') return unlinkedEmployer;
     const firm = matchFirm(company);
-    if (firm) return toFirmOption(firm).employer;
-    const [match, otherMatch] = otherEmployersByKey.get(getCompanyKey(company)) ?? [];
-    return match && !otherMatch ? match.employer : { ...NO_EMPLOYER, company };
+    const option = firm ? toFirmOption(firm) : matchOtherOption(company);
+    return option?.employer ?? unlinkedEmployer;
   }
 
   return (company) => {

@@ -1,4 +1,4 @@
-import { getCompanyKey } from '@/domain/firms/createFirmMatcher';
+import { getCompanyKey } from '@/domain/firms/companyName';
 import { type PipelineEntryValues } from '@/domain/pipeline/pipelineEntry';
 import { noteSchema } from '@/domain/text/textLimits';
 

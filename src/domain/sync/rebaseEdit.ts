@@ -30,8 +30,9 @@ export function rebaseEdit<Fields extends Record<string, unknown>>(
   const changes = Object.entries(values)
     .filter(([key, value]) => JSON.stringify(value) !== JSON.stringify(original[key]))
     .map(([key, value]) => {
-      const isNoteConflict = NOTE_KEYS.includes(key) && current[key] !== original[key];
-      return [key, isNoteConflict ? mergeNotes(String(current[key]), String(value)) : value];
+      if (!NOTE_KEYS.includes(key)) return [key, value];
+      const noteEdit = { original: String(original[key]), text: String(value) };
+      return [key, rebaseNote(noteEdit, String(current[key]))];
     });
   return { ...current, ...Object.fromEntries(changes) };
 }
