@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { balanceSheetSchema } from '@/domain/cases/balanceSheet';
 import { caseMetadataSchema } from '@/domain/cases/caseStudy';
 import { lboAssumptionsSchema } from '@/domain/lbo/lboAssumptions';
+import { countTranches } from '@/domain/lbo/tranches';
 
 const historicalYearSchema = z.strictObject({
   revenue: z.number().positive(),
@@ -35,10 +36,9 @@ export const caseFrontMatterSchema = z
       openingBalanceSheet: z.never().optional(),
     }),
   ])
-  .refine(
-    ({ trancheNames, assumptions: { tranches, dividendRecap } }) =>
-      trancheNames.length === tranches.length + (dividendRecap ? 1 : 0),
-    { message: 'trancheNames must name every tranche, including a recap', path: ['trancheNames'] },
-  );
+  .refine(({ trancheNames, assumptions }) => trancheNames.length === countTranches(assumptions), {
+    message: 'trancheNames must name every tranche, including a recap',
+    path: ['trancheNames'],
+  });
 
 export type CaseFrontMatter = z.infer<typeof caseFrontMatterSchema>;

@@ -1,11 +1,10 @@
+import { formatDriver } from '@/domain/lbo/drivers';
 import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { formatMoney, formatMultiple, formatPercent } from '@/domain/numbers/formatNumber';
 
 import { mergePlaceholders, type Placeholders } from './fillPlaceholders';
 
 const BASIS_POINTS_PER_UNIT = 10_000;
-
-type Driver = LboAssumptions['revenueGrowth' | 'capex' | 'workingCapitalIncrease'];
 
 /** Returns the placeholders for inputs of the model. */
 export function formatAssumptions(assumptions: LboAssumptions): Placeholders {
@@ -34,17 +33,4 @@ export function formatAssumptions(assumptions: LboAssumptions): Placeholders {
       'recap.rate': formatPercent(dividendRecap.cashInterestRate),
     }),
   };
-}
-
-/** Formats `driver` with the base that it applies to, such as "3% of revenue". */
-export function describeDriver(driver: Driver): string {
-  if ('revenueRatio' in driver) return `${formatDriver(driver)} of revenue`;
-  if ('revenueChangeRatio' in driver) return `${formatDriver(driver)} of revenue change`;
-  return `${formatDriver(driver)} a year`;
-}
-
-function formatDriver(driver: Driver): string {
-  if ('amount' in driver) return formatMoney(driver.amount);
-  if ('rate' in driver) return formatPercent(driver.rate);
-  return formatPercent('revenueRatio' in driver ? driver.revenueRatio : driver.revenueChangeRatio);
 }

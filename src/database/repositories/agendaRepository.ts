@@ -16,9 +16,9 @@ import {
   interviewEventTable as events,
   pipelineEntryTable as entries,
 } from '../schema/pipelineTables';
+import { IS_OUTREACH_CONTACT } from './outreachRepository';
 
 const IS_ACTIVE_ENTRY = isLive(entries, notInArray(entries.stage, [...TERMINAL_STAGES]));
-const IS_OUTREACH_CONTACT = isLive(contacts, eq(contacts.id, outreach.contactId));
 const LINKED_TABLES = { entry: entries, contact: contacts, event: events };
 
 async function listFollowUps({ orm }: ReadContext): Promise<FollowUp[]> {

@@ -15,7 +15,7 @@ import { POSITION_STEP } from '@/domain/pipeline/position';
 import { type ReadContext, type WriteContext } from '../Database';
 import { INSERT_CHUNK_SIZE, isLive, saveRecords } from '../records';
 import { listContacts } from './contactRepository';
-import { listOutreach } from './outreachRepository';
+import { IS_OUTREACH_CONTACT, listOutreach } from './outreachRepository';
 import { listPipelineEntries } from './pipelineRepository';
 import { contactTable, outreachTable } from '../schema/contactTables';
 import { pipelineEntryTable } from '../schema/pipelineTables';
@@ -73,7 +73,7 @@ export async function countExportRows({ orm }: ReadContext): Promise<Record<Expo
   const [outreach] = await orm
     .select({ rowCount: count() })
     .from(outreachTable)
-    .innerJoin(contactTable, isLive(contactTable, eq(contactTable.id, outreachTable.contactId)))
+    .innerJoin(contactTable, IS_OUTREACH_CONTACT)
     .where(isLive(outreachTable));
   return {
     pipeline: await orm.$count(pipelineEntryTable, isLive(pipelineEntryTable)),

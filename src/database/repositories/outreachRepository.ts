@@ -17,7 +17,10 @@ import {
 } from '../records';
 import { contactTable, outreachTable as table } from '../schema/contactTables';
 
-export const LATEST_OUTREACH_FIRST = [desc(table.date), desc(table.updatedAt)];
+/** Joins outreach to its contact, which leaves out outreach under a deleted contact. */
+export const IS_OUTREACH_CONTACT = isLive(contactTable, eq(contactTable.id, table.contactId));
+
+const LATEST_OUTREACH_FIRST = [desc(table.date), desc(table.updatedAt)];
 
 /**
  * Lists outreach, the latest first. Outreach under a deleted contact is left out. `where` may also
@@ -27,7 +30,7 @@ export async function listOutreach({ orm }: ReadContext, where?: SQL): Promise<O
   return orm
     .select(getFieldColumns(table))
     .from(table)
-    .innerJoin(contactTable, isLive(contactTable, eq(contactTable.id, table.contactId)))
+    .innerJoin(contactTable, IS_OUTREACH_CONTACT)
     .where(isLive(table, where))
     .orderBy(...LATEST_OUTREACH_FIRST);
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-const textSchema = z.string().min(1);
+import { contentTextSchema } from '@/domain/content/contentId';
 
 /** Plain text items whose only markup is `**bold**`. */
-const itemListSchema = z.array(textSchema).min(1);
+const itemListSchema = z.array(contentTextSchema).min(1);
 
 /** Amounts are in millions and `irr` is a fraction. */
 const answerKeySchema = z.object({
@@ -16,16 +16,16 @@ const answerKeySchema = z.object({
 
 export const caseMetadataSchema = z.object({
   id: z.string().regex(/^case(-[a-z0-9]+)+$/),
-  title: textSchema,
-  industry: textSchema,
-  summary: textSchema,
+  title: contentTextSchema,
+  industry: contentTextSchema,
+  summary: contentTextSchema,
   free: z.boolean(),
 });
 
 const baseCaseSchema = caseMetadataSchema.extend({
   timeLimitSec: z.number().int().positive(),
   /** Markdown. */
-  scenario: textSchema,
+  scenario: contentTextSchema,
   deliverables: itemListSchema,
   strongAnswer: itemListSchema,
   mistakes: itemListSchema,
@@ -36,7 +36,7 @@ export const caseStudySchema = z.discriminatedUnion('format', [
     format: z.enum(['threeStatement', 'simple']),
     answerKey: answerKeySchema,
     /** Markdown tables of the solution's projected statements. */
-    statements: textSchema,
+    statements: contentTextSchema,
   }),
   baseCaseSchema.extend({ format: z.literal('memo') }),
 ]);

@@ -15,7 +15,7 @@ export const EVENT_KIND_LABELS: Record<EventKind, string> = {
   offerDeadline: 'Offer deadline',
 };
 
-const MAX_CONTACT_COUNT = 50;
+export const MAX_EVENT_CONTACT_COUNT = 50;
 
 export const interviewEventSchema = z.object({
   id: z.string(),
@@ -27,7 +27,7 @@ export const interviewEventSchema = z.object({
   location: lineSchema,
   contactIds: z
     .array(z.string())
-    .max(MAX_CONTACT_COUNT, `Choose ${MAX_CONTACT_COUNT} people or fewer.`),
+    .max(MAX_EVENT_CONTACT_COUNT, `Choose ${MAX_EVENT_CONTACT_COUNT} people or fewer.`),
   debrief: noteSchema,
 });
 export type InterviewEvent = z.infer<typeof interviewEventSchema>;

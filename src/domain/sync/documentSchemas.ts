@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { caseProgressSchema } from '@/domain/cases/caseProgress';
 import { contactSchema } from '@/domain/contacts/contact';
 import { outreachSchema } from '@/domain/contacts/outreach';
-import { interviewEventSchema } from '@/domain/events/interviewEvent';
+import { interviewEventSchema, MAX_EVENT_CONTACT_COUNT } from '@/domain/events/interviewEvent';
 import { cardProgressSchema, dailyReviewSchema } from '@/domain/flashcards/cardState';
 import { lboAttemptSchema } from '@/domain/lbo/attempts/lboAttempt';
 import { lboProblemSchema } from '@/domain/lbo/lboProblem';
@@ -50,7 +50,7 @@ export const documentSchemas = {
   event: interviewEventSchema.extend({
     ...metadata,
     pipelineEntryId: idSchema,
-    contactIds: z.array(idSchema).max(50),
+    contactIds: z.array(idSchema).max(MAX_EVENT_CONTACT_COUNT),
   }),
   contact: namedContactSchema.or(contactTombstoneSchema),
   outreach: outreachSchema.extend({

@@ -1,4 +1,4 @@
-const MILLISECONDS_PER_SECOND = 1000;
+import { millisecondsInSecond } from 'date-fns/constants';
 
 /** Timestamps in this module are epoch milliseconds. */
 interface TimedAttempt {
@@ -13,7 +13,7 @@ interface AttemptCompletion {
 }
 
 export function getDeadline({ startedAt, problem }: TimedAttempt): number {
-  return startedAt + problem.timeLimitSec * MILLISECONDS_PER_SECOND;
+  return startedAt + problem.timeLimitSec * millisecondsInSecond;
 }
 
 export function isAttemptExpired(attempt: TimedAttempt, now: number): boolean {
@@ -25,7 +25,7 @@ export function isAttemptExpired(attempt: TimedAttempt, now: number): boolean {
  * limit, even if the device clock moves to before `startedAt`.
  */
 export function getRemainingSeconds(attempt: TimedAttempt, now: number): number {
-  const remainingSeconds = Math.ceil((getDeadline(attempt) - now) / MILLISECONDS_PER_SECOND);
+  const remainingSeconds = Math.ceil((getDeadline(attempt) - now) / millisecondsInSecond);
   return Math.min(Math.max(0, remainingSeconds), attempt.problem.timeLimitSec);
 }
 

@@ -1,4 +1,5 @@
-import type { AnnualCost, LboAssumptions, Tranche } from '@/domain/lbo/lboAssumptions';
+import { describeDriver } from '@/domain/lbo/drivers';
+import type { LboAssumptions, Tranche } from '@/domain/lbo/lboAssumptions';
 import type { LboProblem } from '@/domain/lbo/lboProblem';
 import { listLeverageCases } from '@/domain/lbo/model/leverage';
 import { calculateSourcesAndUses } from '@/domain/lbo/model/sourcesAndUses';
@@ -72,8 +73,8 @@ function buildFinancingRows({ assumptions, task }: LboProblem): AssumptionRow[] 
 }
 
 function buildCostRows(assumptions: LboAssumptions): AssumptionRow[] {
-  const depreciation = describeCost(assumptions.depreciation);
-  const capex = describeCost(assumptions.capex);
+  const depreciation = describeDriver(assumptions.depreciation);
+  const capex = describeDriver(assumptions.capex);
   if (depreciation === capex) {
     return [{ label: 'D&A and capex', value: `${capex} each` }];
   }
@@ -104,12 +105,6 @@ function describeInterest(tranche: Tranche): string {
   }
   const pikRate = `${formatPercent(tranche.pikInterestRate)} PIK`;
   return tranche.cashInterestRate > 0 ? `${cashRate} + ${pikRate}` : pikRate;
-}
-
-function describeCost(cost: AnnualCost): string {
-  return 'amount' in cost
-    ? `${formatMoney(cost.amount)} a year`
-    : `${formatPercent(cost.revenueRatio)} of revenue`;
 }
 
 function describeWorkingCapital({ workingCapitalIncrease: increase }: LboAssumptions): string {

@@ -4,7 +4,7 @@ import { joinSentences } from '@/domain/lbo/joinSentences';
 import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { calculateGrowthFactor } from '@/domain/lbo/model/compounding';
 import type { LboYear } from '@/domain/lbo/model/debtSchedule';
-import { getTrancheName, isPikTranche } from '@/domain/lbo/tranches';
+import { countTranches, getTrancheName, isPikTranche } from '@/domain/lbo/tranches';
 import { formatMoney, formatMultiple, formatPercent } from '@/domain/numbers/formatNumber';
 import { formatCount } from '@/domain/text/formatCount';
 
@@ -40,10 +40,9 @@ export function buildNetDebtStep(assumptions: LboAssumptions, result: LboResult)
   };
 }
 
-function defineTrancheRows({ tranches, dividendRecap }: LboAssumptions): RowDefinition<LboYear>[] {
-  const trancheCount = tranches.length + (dividendRecap ? 1 : 0);
-  return Array.from({ length: trancheCount }, (_, index) => ({
-    label: getTrancheName(tranches, index),
+function defineTrancheRows(assumptions: LboAssumptions): RowDefinition<LboYear>[] {
+  return Array.from({ length: countTranches(assumptions) }, (_, index) => ({
+    label: getTrancheName(assumptions.tranches, index),
     getValue: (year) => year.tranches[index]?.endingBalance ?? 0,
   }));
 }
