@@ -3,7 +3,7 @@ import { useContent } from '@/contexts/ContentContext';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
-import { countExportRows, exportRecords } from '@/database/repositories/csvRepository';
+import { countExportRows, exportRecords } from '@/database/repositories/csvExportRepository';
 import { type ExportKind } from '@/domain/csv/csvFields';
 import { getExportFileName } from '@/domain/csv/formatCsv';
 

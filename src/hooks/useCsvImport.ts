@@ -4,7 +4,7 @@ import { useContent } from '@/contexts/ContentContext';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { listContacts } from '@/database/repositories/contactRepository';
-import { importRecords, type ImportRequest } from '@/database/repositories/csvRepository';
+import { importRecords, type ImportRequest } from '@/database/repositories/csvImportRepository';
 import { listPipelineEntries } from '@/database/repositories/pipelineRepository';
 import {
   buildImportPreview,

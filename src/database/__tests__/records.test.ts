@@ -38,13 +38,21 @@ it('advances updatedAt although the clock has gone back', async () => {
   expect(await readRow(database)).toMatchObject({ updatedAt: 1001, notes: 'Edited' });
 });
 
-it('hides a deleted record and keeps its tombstone', async () => {
+it('hides a deleted record', async () => {
   const database = await openTestDatabase();
   await saveEntry(database);
 
   await deleteEntry(database);
 
   expect(await database.read((context) => listRecords(context, table))).toEqual([]);
+});
+
+it('keeps a dirty tombstone of a deleted record', async () => {
+  const database = await openTestDatabase();
+  await saveEntry(database);
+
+  await deleteEntry(database);
+
   expect(await readRow(database)).toMatchObject({ deleted: true, isDirty: true });
 });
 

@@ -2,6 +2,8 @@ import { type StoreBillingModule, type StoreTransaction } from '../StoreBillingM
 
 export const NOW = Date.parse('2027-01-10T12:00:00Z');
 export const EXPIRES_AT = Date.parse('2027-02-01T12:00:00Z');
+export const ENTITLEMENT = { expiresAt: EXPIRES_AT, isExpiryEstimated: false };
+export const STORE_ERROR = new Error('Store request failed');
 
 export function buildTransaction(overrides: Partial<StoreTransaction> = {}): StoreTransaction {
   return {
@@ -25,4 +27,8 @@ export function createNativeModuleStub(): jest.Mocked<Required<StoreBillingModul
     syncTransactions: jest.fn().mockResolvedValue(undefined),
     addListener: jest.fn().mockReturnValue({ remove: jest.fn() }),
   };
+}
+
+export function silenceErrorLog(): void {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
 }

@@ -1,6 +1,6 @@
 import { EMPTY_CONTACT_VALUES } from '@/domain/contacts/contact';
 import { EMPTY_ENTRY_VALUES } from '@/domain/pipeline/pipelineEntry';
-import { buildContact, buildOutreach, buildPipelineEntry } from '@tests/support/builders';
+import { buildPipelineEntry } from '@tests/support/builders';
 import {
   openTestConnection,
   openTestDatabase,
@@ -9,8 +9,8 @@ import {
 import { seedDatabase } from '@tests/support/seedDatabase';
 
 import { type Database } from '../../Database';
-import { deleteContact, listContacts } from '../contactRepository';
-import { countExportRows, importRecords, type ImportRequest } from '../csvRepository';
+import { listContacts } from '../contactRepository';
+import { importRecords, type ImportRequest } from '../csvImportRepository';
 import { listPipelineEntries } from '../pipelineRepository';
 
 const CONTACTS = Array.from({ length: 1200 }, (_, index) => ({
@@ -66,19 +66,5 @@ describe('importRecords', () => {
     });
 
     expect(await database.read(listPipelineEntries)).toMatchObject([{ stage: 'offer' }]);
-  });
-});
-
-describe('countExportRows', () => {
-  it('leaves out deleted records', async () => {
-    const database = await openTestDatabase();
-    await seedDatabase(database, {
-      contacts: [buildContact(), buildContact({ id: 'pat' })],
-      outreach: [buildOutreach(), buildOutreach({ id: 'call', contactId: 'pat' })],
-    });
-
-    await database.write((context) => deleteContact(context, 'pat'));
-
-    expect(await database.read(countExportRows)).toEqual({ pipeline: 0, contacts: 1, outreach: 1 });
   });
 });

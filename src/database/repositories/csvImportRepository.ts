@@ -1,10 +1,5 @@
-import { count, eq } from 'drizzle-orm';
-
 import { indexById, splitIntoChunks } from '@/domain/collections/collections';
 import { type ContactValues } from '@/domain/contacts/contact';
-import { type ExportKind } from '@/domain/csv/csvFields';
-import { formatContactsCsv, formatOutreachCsv, formatPipelineCsv } from '@/domain/csv/formatCsv';
-import { type Headhunter } from '@/domain/firms/headhunter';
 import {
   getFirmEntryId,
   type PipelineEntry,
@@ -12,12 +7,10 @@ import {
 } from '@/domain/pipeline/pipelineEntry';
 import { POSITION_STEP } from '@/domain/pipeline/position';
 
-import { type ReadContext, type WriteContext } from '../Database';
-import { INSERT_CHUNK_SIZE, isLive, saveRecords } from '../records';
-import { listContacts } from './contactRepository';
-import { IS_OUTREACH_CONTACT, listOutreach } from './outreachRepository';
+import { type WriteContext } from '../Database';
+import { INSERT_CHUNK_SIZE, saveRecords } from '../records';
 import { listPipelineEntries } from './pipelineRepository';
-import { contactTable, outreachTable } from '../schema/contactTables';
+import { contactTable } from '../schema/contactTables';
 import { pipelineEntryTable } from '../schema/pipelineTables';
 
 export interface ImportRequest {
@@ -67,37 +60,4 @@ export async function importRecords(
     onProgress(savedCount);
   }
   return savedCount;
-}
-
-export async function countExportRows({ orm }: ReadContext): Promise<Record<ExportKind, number>> {
-  const [outreach] = await orm
-    .select({ rowCount: count() })
-    .from(outreachTable)
-    .innerJoin(contactTable, IS_OUTREACH_CONTACT)
-    .where(isLive(outreachTable));
-  return {
-    pipeline: await orm.$count(pipelineEntryTable, isLive(pipelineEntryTable)),
-    contacts: await orm.$count(contactTable, isLive(contactTable)),
-    outreach: outreach?.rowCount ?? 0,
-  };
-}
-
-/** Returns every record of `kind` as CSV text. */
-export async function exportRecords(
-  context: ReadContext,
-  kind: ExportKind,
-  headhunters: readonly Headhunter[],
-): Promise<string> {
-  switch (kind) {
-    case 'pipeline':
-      return formatPipelineCsv(await listPipelineEntries(context), headhunters);
-    case 'contacts':
-      return formatContactsCsv(await listContacts(context));
-    case 'outreach':
-      return formatOutreachCsv(
-        await listOutreach(context),
-        await listContacts(context),
-        await listPipelineEntries(context),
-      );
-  }
 }
