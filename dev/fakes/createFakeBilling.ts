@@ -37,14 +37,14 @@ export function createFakeBilling(fakeState: FakeState): Billing {
       await simulateRequest(plans);
       return plans === 'empty' ? [] : PLANS;
     },
-    async purchase() {
+    async purchasePlan() {
       const { purchase } = fakeState.getValues();
       await simulateRequest(purchase);
       if (purchase === 'cancelled' || purchase === 'pending') return { status: purchase };
       fakeState.setValues({ entitlement: 'active' });
       return { status: 'purchased', entitlement: createEntitlement() };
     },
-    restore() {
+    restorePurchases() {
       if (fakeState.getValues().entitlement === 'restorable')
         fakeState.setValues({ entitlement: 'active' });
       return getEntitlement();

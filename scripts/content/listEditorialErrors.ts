@@ -10,7 +10,7 @@ function checkRange(name: string, value: number, minimum: number, maximum = Infi
   return value > maximum ? [`${name} must be at most ${maximum}, received ${value}`] : [];
 }
 
-function countFree(items: GatedContent[]): number {
+function countFreeItems(items: GatedContent[]): number {
   return items.filter((item) => item.free).length;
 }
 
@@ -30,19 +30,21 @@ function checkCounts(content: Content): string[] {
 function checkFreeTier({ questions, paperLbos, cases }: Content): string[] {
   return [
     ...TRACKS.flatMap((track) => {
-      const freeCount = countFree(questions.filter((question) => question.track === track));
+      const freeCount = countFreeItems(questions.filter((question) => question.track === track));
       return checkRange(`free question count of track ${track}`, freeCount, 30, 30);
     }),
     ...QUESTION_CATEGORIES.flatMap((category) => {
-      const freeCount = countFree(questions.filter((question) => question.category === category));
+      const freeCount = countFreeItems(
+        questions.filter((question) => question.category === category),
+      );
       return checkRange(`free question count of category ${category}`, freeCount, 1);
     }),
-    ...checkRange('free paper LBO count', countFree(paperLbos), 2, 2),
-    ...checkRange('free case count', countFree(cases), 1, 1),
+    ...checkRange('free paper LBO count', countFreeItems(paperLbos), 2, 2),
+    ...checkRange('free case count', countFreeItems(cases), 1, 1),
   ];
 }
 
-function checkWriting({ questions, lessons }: Content): string[] {
+function checkWritingStandard({ questions, lessons }: Content): string[] {
   const advancedCount = questions.filter(({ difficulty }) => difficulty === 'advanced').length;
   return [
     ...checkRange('advanced question count', advancedCount, questions.length / 4),
@@ -66,7 +68,7 @@ function checkFirmNames({ firms }: Content): string[] {
 
 /** Lists each departure from the advertised counts, the free tier and the writing standard. */
 export function listEditorialErrors(content: Content): string[] {
-  return [checkCounts, checkFreeTier, checkWriting, checkFirmNames].flatMap((check) =>
+  return [checkCounts, checkFreeTier, checkWritingStandard, checkFirmNames].flatMap((check) =>
     check(content),
   );
 }

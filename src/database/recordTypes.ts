@@ -22,7 +22,7 @@ export interface RecordType extends RecordFormat {
   isReplacedOnFirstSync?: boolean;
 }
 
-function defineType(
+function defineRecordType(
   name: keyof typeof documentSchemas,
   collection: CollectionName,
   table: RecordTable,
@@ -33,20 +33,20 @@ function defineType(
 
 /** Everything that syncs. Deals and device settings are absent because they never leave the device. */
 export const RECORD_TYPES: readonly RecordType[] = [
-  defineType('preferences', 'settings', preferencesTable, { isReplacedOnFirstSync: true }),
-  defineType('entry', 'pipeline', pipelineEntryTable),
-  defineType('event', 'pipeline', interviewEventTable),
-  defineType('contact', 'contacts', contactTable),
-  defineType('outreach', 'outreach', outreachTable),
-  defineType('card', 'progress', cardProgressTable),
-  defineType('dailyReview', 'progress', dailyReviewTable),
-  defineType('question', 'progress', questionProgressTable),
-  defineType('questionView', 'progress', questionViewTable),
-  defineType('questionNote', 'progress', questionNoteTable),
-  defineType('lesson', 'progress', lessonProgressTable),
-  defineType('case', 'progress', caseProgressTable),
-  defineType('caseNote', 'progress', caseNoteTable),
-  defineType('lboAttempt', 'progress', lboAttemptTable, {
+  defineRecordType('preferences', 'settings', preferencesTable, { isReplacedOnFirstSync: true }),
+  defineRecordType('entry', 'pipeline', pipelineEntryTable),
+  defineRecordType('event', 'pipeline', interviewEventTable),
+  defineRecordType('contact', 'contacts', contactTable),
+  defineRecordType('outreach', 'outreach', outreachTable),
+  defineRecordType('card', 'progress', cardProgressTable),
+  defineRecordType('dailyReview', 'progress', dailyReviewTable),
+  defineRecordType('question', 'progress', questionProgressTable),
+  defineRecordType('questionView', 'progress', questionViewTable),
+  defineRecordType('questionNote', 'progress', questionNoteTable),
+  defineRecordType('lesson', 'progress', lessonProgressTable),
+  defineRecordType('case', 'progress', caseProgressTable),
+  defineRecordType('caseNote', 'progress', caseNoteTable),
+  defineRecordType('lboAttempt', 'progress', lboAttemptTable, {
     pushCondition: isNotNull(lboAttemptTable.finishedAt),
   }),
 ];

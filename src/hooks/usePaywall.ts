@@ -78,14 +78,14 @@ export function usePaywall(): Paywall {
     notice,
     purchasePlan: (planId) =>
       runOperation('purchase', async () => {
-        const outcome = await billing.purchase(planId);
+        const outcome = await billing.purchasePlan(planId);
         if (outcome.status === 'pending') setNotice('pending');
         if (outcome.status === 'purchased')
           await unlockPremium(outcome.entitlement, 'Premium is active. Everything is unlocked.');
       }),
     restorePurchases: () =>
       runOperation('restore', async () => {
-        const entitlement = await billing.restore();
+        const entitlement = await billing.restorePurchases();
         if (entitlement) await unlockPremium(entitlement, 'Premium restored.');
         else setNotice('nothingToRestore');
       }),

@@ -4,11 +4,11 @@ import {
   type CategoryReadiness,
   listCategoryReadiness,
 } from '@/domain/readiness/categoryReadiness';
-import { type SelectionInputs } from '@/domain/readiness/selectQuestions';
+import { type QuestionSelectionInputs } from '@/domain/readiness/selectQuestions';
 
 import { useQuestionStatuses } from './useQuestions';
 
-export interface Readiness extends SelectionInputs {
+export interface Readiness extends QuestionSelectionInputs {
   categories: CategoryReadiness[];
 }
 

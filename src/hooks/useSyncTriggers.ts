@@ -9,7 +9,11 @@ import { useReconnect } from './useNetwork';
 const UNSYNCED_RESOURCES: readonly Resource[] = ['deals', 'deviceSettings'];
 
 /** Syncs at launch, on foreground, on reconnect and after edits. Signed out, a sync does nothing. */
-export function useSyncTriggers({ syncNow, scheduleAfterEdit, cancelTimer }: SyncScheduler): void {
+export function useSyncTriggers({
+  syncNow,
+  scheduleSyncAfterEdit,
+  cancelTimer,
+}: SyncScheduler): void {
   const { subscribeToChanges } = useDatabase();
 
   useLifecycleEvent('foreground', syncNow);
@@ -22,8 +26,8 @@ export function useSyncTriggers({ syncNow, scheduleAfterEdit, cancelTimer }: Syn
     () =>
       subscribeToChanges(({ origin, resources }) => {
         const isSynced = resources.some((resource) => !UNSYNCED_RESOURCES.includes(resource));
-        if (origin === 'local' && isSynced) scheduleAfterEdit();
+        if (origin === 'local' && isSynced) scheduleSyncAfterEdit();
       }),
-    [scheduleAfterEdit, subscribeToChanges],
+    [scheduleSyncAfterEdit, subscribeToChanges],
   );
 }

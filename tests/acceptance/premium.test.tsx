@@ -51,7 +51,7 @@ describe('a purchase', () => {
 
   it('buys the selected plan once on a double tap', async () => {
     const { billing } = await openPaywall();
-    const purchase = jest.spyOn(billing, 'purchase');
+    const purchase = jest.spyOn(billing, 'purchasePlan');
 
     await pressRadio(/^Monthly/);
     await doubleTapButton('Subscribe for $19.99 a month');

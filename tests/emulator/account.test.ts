@@ -133,7 +133,7 @@ describe('signing out', () => {
 });
 
 describe('switching from account X to account Y', () => {
-  async function createSwitch() {
+  async function prepareAccountSwitch() {
     const device = await createSignedInDevice();
     await device.applyEdit(saveContact, buildContact({ id: 'x' }));
     const credentialsY = createCredentials();
@@ -145,7 +145,7 @@ describe('switching from account X to account Y', () => {
   }
 
   it('stays signed out and sends nothing when the question is cancelled', async () => {
-    const { device, deviceY, credentialsY } = await createSwitch();
+    const { device, deviceY, credentialsY } = await prepareAccountSwitch();
 
     await device.signIn(credentialsY, null);
     await syncDevices(device);
@@ -155,7 +155,7 @@ describe('switching from account X to account Y', () => {
   });
 
   it('sends no record of X after a replacement', async () => {
-    const { device, deviceY, credentialsY } = await createSwitch();
+    const { device, deviceY, credentialsY } = await prepareAccountSwitch();
 
     await device.signIn(credentialsY, 'remove');
     await syncDevices(device);
@@ -165,7 +165,7 @@ describe('switching from account X to account Y', () => {
   });
 
   it('sends the records of X after a confirmed merge', async () => {
-    const { device, deviceY, credentialsY } = await createSwitch();
+    const { device, deviceY, credentialsY } = await prepareAccountSwitch();
 
     await device.signIn(credentialsY, 'keep');
     await syncDevices(device);
@@ -178,7 +178,7 @@ describe('switching from account X to account Y', () => {
   });
 
   it('does not apply a tombstone of X to a record of Y', async () => {
-    const { device, deviceY, credentialsY } = await createSwitch();
+    const { device, deviceY, credentialsY } = await prepareAccountSwitch();
     await deviceY.applyEdit(recordReview, { cardId: 'card', grade: 'good' });
     device.setClock('11:00');
     await device.write(async (context) =>

@@ -61,7 +61,7 @@ it('keeps the later of two edits, whichever is pushed first', async () => {
   expect(await deviceB.read(listContacts)).toMatchObject([{ role: 'Later' }]);
 });
 
-it('does not let a stale edit revive a later deletion', async () => {
+it('does not let a stale edit overwrite a later deletion', async () => {
   const { deviceA, deviceB } = await createPairWithContact();
   deviceA.setClock('10:00');
   await deviceA.applyEdit(saveContact, buildContact({ notes: 'Stale' }));

@@ -8,7 +8,7 @@ import {
 import { updateContent } from '@/services/content/updateContent';
 
 import { createCredentials, createSignedInDevice, type Device } from './support/devices';
-import { cutConnection, recordFirestoreMethods } from './support/interceptRequests';
+import { interruptConnection, recordFirestoreMethods } from './support/interceptRequests';
 import { readBuiltContent } from '../../scripts/content/readBuiltContent';
 import { uploadContent } from '../../scripts/content/uploadContent';
 import { openEmulatorFirestore } from '../../scripts/emulators/openEmulatorFirestore';
@@ -80,12 +80,12 @@ it('prefers a newer bundled version to an older download', async () => {
 it.each([
   ['a chunk is missing', () => firestore.doc('content/v3/chunks/1').delete()],
   ['a chunk is corrupt', () => firestore.doc('content/v3/chunks/0').set({ text: '{' })],
-  ['the connection is cut', () => cutConnection(2, 'request')],
-])('keeps the previous download if %s', async (_name, breakDownload) => {
+  ['the connection is interrupted', () => interruptConnection(2, 'request')],
+])('keeps the previous download if %s', async (_name, injectFault) => {
   await publishVersion(2);
   await checkContent();
   await publishVersion(3);
-  await breakDownload();
+  await injectFault();
 
   await expect(checkContent()).rejects.toThrow();
 

@@ -4,7 +4,7 @@ import { buildPipelineEntry } from '@tests/support/builders';
 
 import { createDevicePair, dumpRecords, syncDevices } from './support/devices';
 import {
-  cutConnection,
+  interruptConnection,
   recordFirestoreMethods,
   restoreRequests,
 } from './support/interceptRequests';
@@ -28,7 +28,7 @@ async function createDivergedPair() {
   return { deviceA, deviceB };
 }
 
-it('sends the requests in SYNC_METHODS when the connection holds', async () => {
+it('sends the requests in SYNC_METHODS when none fails', async () => {
   const { deviceB } = await createDivergedPair();
   const methods = recordFirestoreMethods();
 
@@ -38,16 +38,16 @@ it('sends the requests in SYNC_METHODS when the connection holds', async () => {
 });
 
 // A read has no effect on the server, so losing its response equals losing the request.
-const CUTS = SYNC_METHODS.flatMap((method, index) => [
+const INTERRUPTIONS = SYNC_METHODS.flatMap((method, index) => [
   { method, index, lostPart: 'request' as const },
   ...(method === 'commit' ? [{ method, index, lostPart: 'response' as const }] : []),
 ]);
 
-it.each(CUTS)(
-  'loses nothing when the $lostPart of $method at index $index is cut',
+it.each(INTERRUPTIONS)(
+  'loses nothing when the $lostPart of $method at index $index is lost',
   async ({ index, lostPart }) => {
     const { deviceA, deviceB } = await createDivergedPair();
-    cutConnection(index, lostPart);
+    interruptConnection(index, lostPart);
     expect((await deviceB.manager.runSync()).failure).toBe('unreachable');
 
     restoreRequests();

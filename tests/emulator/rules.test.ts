@@ -15,8 +15,8 @@ import { createDevice, createSignedInDevice, syncDevices } from './support/devic
 import { ONE_RECORD_OF_EACH_TYPE } from './support/sampleRecords';
 import { adminFirestore, readServerDocuments } from './support/server';
 
-const CONTACT = 'contacts/contact_sam';
-const PREFERENCES = 'settings/preferences_preferences';
+const CONTACT_PATH = 'contacts/contact_sam';
+const PREFERENCES_PATH = 'settings/preferences_preferences';
 
 const clients = {} as Record<'owner' | 'another user' | 'a signed-out client', Firestore>;
 let accountId: string;
@@ -33,7 +33,7 @@ beforeAll(async () => {
   clients['a signed-out client'] = (await createDevice()).clients.firestore;
 });
 
-function getCounter(client = clients.owner) {
+function getAccountDocument(client = clients.owner) {
   return doc(client, 'users', accountId);
 }
 
@@ -45,8 +45,8 @@ async function readRevision(): Promise<number> {
 async function commitChanges(path: string, changes: object, client = clients.owner) {
   const revision = (await readRevision()) + 1;
   return writeBatch(client)
-    .set(getCounter(client), { revision })
-    .set(doc(getCounter(client), path), { ...storedDocuments[path], revision, ...changes })
+    .set(getAccountDocument(client), { revision })
+    .set(doc(getAccountDocument(client), path), { ...storedDocuments[path], revision, ...changes })
     .commit();
 }
 
@@ -55,12 +55,13 @@ function expectDenial(request: Promise<unknown>) {
 }
 
 describe.each(['another user', 'a signed-out client'] as const)('%s', (name) => {
-  it('cannot read the counter', () => expectDenial(getDoc(getCounter(clients[name]))));
+  it('cannot read the counter', () => expectDenial(getDoc(getAccountDocument(clients[name]))));
 
-  it('cannot read a record', () => expectDenial(getDoc(doc(getCounter(clients[name]), CONTACT))));
+  it('cannot read a record', () =>
+    expectDenial(getDoc(doc(getAccountDocument(clients[name]), CONTACT_PATH))));
 
   it.each(['pipeline', 'contacts', 'outreach', 'progress', 'settings'])('cannot list %s', (path) =>
-    expectDenial(getDocs(collection(getCounter(clients[name]), path))),
+    expectDenial(getDocs(collection(getAccountDocument(clients[name]), path))),
   );
 
   it('cannot list users', () => expectDenial(getDocs(collection(clients[name], 'users'))));
@@ -69,9 +70,11 @@ describe.each(['another user', 'a signed-out client'] as const)('%s', (name) => 
     expectDenial(getDoc(doc(clients[name], 'deletedUsers', accountId))));
 
   it('cannot write the counter', async () =>
-    expectDenial(setDoc(getCounter(clients[name]), { revision: (await readRevision()) + 1 })));
+    expectDenial(
+      setDoc(getAccountDocument(clients[name]), { revision: (await readRevision()) + 1 }),
+    ));
 
-  it('cannot write a record', () => expectDenial(commitChanges(CONTACT, {}, clients[name])));
+  it('cannot write a record', () => expectDenial(commitChanges(CONTACT_PATH, {}, clients[name])));
 });
 
 describe('the owner', () => {
@@ -84,10 +87,12 @@ describe('the owner', () => {
   describe.each([{ premium: true }, { premiumExpiresAt: NOW }, { role: 'admin' }])(
     '%j',
     (field) => {
-      it('is denied in the settings', () => expectDenial(commitChanges(PREFERENCES, field)));
+      it('is denied in the settings', () => expectDenial(commitChanges(PREFERENCES_PATH, field)));
 
       it('is denied in the user document', async () =>
-        expectDenial(setDoc(getCounter(), { revision: (await readRevision()) + 1, ...field })));
+        expectDenial(
+          setDoc(getAccountDocument(), { revision: (await readRevision()) + 1, ...field }),
+        ));
     },
   );
 
@@ -106,39 +111,45 @@ describe('the owner', () => {
   });
 
   it('cannot store a name of 81 characters', () =>
-    expectDenial(commitChanges(CONTACT, { name: 'x'.repeat(81) })));
+    expectDenial(commitChanges(CONTACT_PATH, { name: 'x'.repeat(81) })));
 
   it('cannot store oversized text in a list', () =>
-    expectDenial(commitChanges(PREFERENCES, { targetCategories: ['x'.repeat(601)] })));
+    expectDenial(commitChanges(PREFERENCES_PATH, { targetCategories: ['x'.repeat(601)] })));
 
   it('cannot store a map in a list', () =>
-    expectDenial(commitChanges(PREFERENCES, { targetCategories: [{ text: 'x'.repeat(601) }] })));
+    expectDenial(
+      commitChanges(PREFERENCES_PATH, { targetCategories: [{ text: 'x'.repeat(601) }] }),
+    ));
 
   it('cannot write an older updatedAt', () =>
-    expectDenial(commitChanges(CONTACT, { updatedAt: NOW - 1 })));
+    expectDenial(commitChanges(CONTACT_PATH, { updatedAt: NOW - 1 })));
 
   it('cannot write a record to another collection', () =>
-    expectDenial(commitChanges('progress/contact_sam', storedDocuments[CONTACT]!)));
+    expectDenial(commitChanges('progress/contact_sam', storedDocuments[CONTACT_PATH]!)));
 
   it('cannot write a record under another id', () =>
-    expectDenial(commitChanges(CONTACT, { id: 'other' })));
+    expectDenial(commitChanges(CONTACT_PATH, { id: 'other' })));
 
   it.each([0, 1])(
     'cannot write a record without the counter at revision offset %i',
     async (offset) => {
-      const fields = { ...storedDocuments[CONTACT], revision: (await readRevision()) + offset };
+      const fields = {
+        ...storedDocuments[CONTACT_PATH],
+        revision: (await readRevision()) + offset,
+      };
 
-      await expectDenial(setDoc(doc(getCounter(), CONTACT), fields));
+      await expectDenial(setDoc(doc(getAccountDocument(), CONTACT_PATH), fields));
     },
   );
 
   it.each([-1, 0, 2])('cannot change the counter by %i', async (increment) =>
-    expectDenial(setDoc(getCounter(), { revision: (await readRevision()) + increment })),
+    expectDenial(setDoc(getAccountDocument(), { revision: (await readRevision()) + increment })),
   );
 
-  it('cannot hard-delete a record', () => expectDenial(deleteDoc(doc(getCounter(), CONTACT))));
+  it('cannot hard-delete a record', () =>
+    expectDenial(deleteDoc(doc(getAccountDocument(), CONTACT_PATH))));
 
-  it('cannot delete the counter', () => expectDenial(deleteDoc(getCounter())));
+  it('cannot delete the counter', () => expectDenial(deleteDoc(getAccountDocument())));
 
   it('cannot write the deletion marker', () =>
     expectDenial(setDoc(doc(clients.owner, 'deletedUsers', accountId), {})));

@@ -15,7 +15,7 @@ import { formatBalanceSheetFigures, formatSolution } from './formatSolution';
 import { parseCaseBody } from './parseCaseBody';
 import { formatHistoryCells, renderExhibits } from './renderExhibits';
 import { renderStatements } from './renderStatements';
-import { type Solution, solveCase, solveSensitivity } from './solveCase';
+import { type CaseSolution, solveCase, solveSensitivity } from './solveCase';
 
 /** Builds one case from its source file. `path` identifies the file in error messages. */
 export function buildCase(path: string, frontMatter: CaseFrontMatter, body: string): CaseStudy {
@@ -49,7 +49,7 @@ export function buildCase(path: string, frontMatter: CaseFrontMatter, body: stri
 function buildPlaceholders(
   path: string,
   frontMatter: CaseFrontMatter,
-  solution: Solution,
+  solution: CaseSolution,
 ): Placeholders {
   const { entryEbitda } = solution.result.sourcesAndUses;
   const sensitivityFigures = Object.keys(frontMatter.sensitivities).map((name) =>
@@ -67,6 +67,6 @@ function buildPlaceholders(
   ]);
 }
 
-function formatFigures(solution: Solution): Placeholders {
+function formatFigures(solution: CaseSolution): Placeholders {
   return { ...formatAssumptions(solution.assumptions), ...formatSolution(solution) };
 }

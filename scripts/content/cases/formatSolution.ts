@@ -14,10 +14,10 @@ import {
 } from '@/domain/numbers/formatNumber';
 
 import { mergePlaceholders, type Placeholders, prefixPlaceholders } from './fillPlaceholders';
-import type { Solution } from './solveCase';
+import type { CaseSolution } from './solveCase';
 
 /** Returns the placeholders for outputs of the model. */
-export function formatSolution({ assumptions, result, statements }: Solution): Placeholders {
+export function formatSolution({ assumptions, result, statements }: CaseSolution): Placeholders {
   const { sourcesAndUses, exit } = result;
   const sponsorOwnership = sourcesAndUses.sponsorEquity / sourcesAndUses.entryEquity;
   const exitTranches = result.years.at(-1)?.tranches ?? [];

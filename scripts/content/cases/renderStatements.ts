@@ -5,7 +5,7 @@ import { formatMultiple } from '@/domain/numbers/formatNumber';
 
 import { buildAmountRows, type LineItem, renderTable, type TableRow } from './markdownTable';
 import { renderBalanceSheets } from './renderBalanceSheets';
-import type { Solution } from './solveCase';
+import type { CaseSolution } from './solveCase';
 
 const SOURCES_AND_USES: LineItem<SourcesAndUses>[] = [
   { label: 'New debt', getAmount: (deal) => deal.debt },
@@ -52,7 +52,7 @@ const EXIT_PROCEEDS: LineItem<Exit>[] = [
 
 /** Renders the solution as Markdown tables, each under a level-2 heading. */
 export function renderStatements(
-  { result, statements }: Solution,
+  { result, statements }: CaseSolution,
   trancheNames: readonly string[],
 ): string {
   const { years, balanceSheets } = statements;

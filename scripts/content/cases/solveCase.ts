@@ -8,14 +8,14 @@ import type { CaseFrontMatter } from './caseFrontMatter';
 
 const BALANCE_TOLERANCE = 1e-6;
 
-export interface Solution {
+export interface CaseSolution {
   assumptions: LboAssumptions;
   result: LboResult;
   statements: Statements;
 }
 
 /** Solves the base case. Throws if the opening or a projected balance sheet does not balance. */
-export function solveCase(path: string, frontMatter: CaseFrontMatter): Solution {
+export function solveCase(path: string, frontMatter: CaseFrontMatter): CaseSolution {
   const { assumptions, openingBalanceSheet } = frontMatter;
   const solution = solveAssumptions(assumptions, openingBalanceSheet);
 
@@ -30,14 +30,14 @@ export function solveSensitivity(
   path: string,
   frontMatter: CaseFrontMatter,
   name: string,
-): Solution {
+): CaseSolution {
   const merged = { ...frontMatter.assumptions, ...frontMatter.sensitivities[name] };
   const entries = Object.entries(merged).filter(([, value]) => value !== null);
   const source = `${path} sensitivities.${name}`;
   return solveAssumptions(parseContent(source, lboAssumptionsSchema, Object.fromEntries(entries)));
 }
 
-function solveAssumptions(assumptions: LboAssumptions, opening?: BalanceSheet): Solution {
+function solveAssumptions(assumptions: LboAssumptions, opening?: BalanceSheet): CaseSolution {
   const result = calculateLbo(assumptions);
   const statements = projectStatements(result, assumptions.entryRevenue, opening);
   return { assumptions, result, statements };

@@ -19,7 +19,7 @@ function readRow(database: Database) {
   return database.read(({ orm }) => orm.select().from(table).get());
 }
 
-it('stamps a new record with the time and marks it dirty', async () => {
+it('saves a new record as a local edit at the current time', async () => {
   const database = await openTestDatabase({ getTime: () => 1000 });
 
   await saveEntry(database);

@@ -5,7 +5,7 @@ import { type Content, type ContentSource } from '@/domain/content/content';
 import { type ReadContext, type WriteContext } from '../Database';
 import { downloadedContentTable as table } from '../schema/syncTables';
 
-function parseOnFirstUse(json: string): () => unknown {
+function createLazyJsonParser(json: string): () => unknown {
   let value: unknown;
   return () => (value ??= JSON.parse(json));
 }
@@ -20,7 +20,7 @@ export async function findDownloadedContent(
 ): Promise<ContentSource | null> {
   const rows = await orm.select().from(table).where(eq(table.bundledVersion, bundledVersion));
   if (rows.length === 0) return null;
-  const entries = rows.map(({ key, json }) => [key, parseOnFirstUse(json)]);
+  const entries = rows.map(({ key, json }) => [key, createLazyJsonParser(json)]);
   return Object.fromEntries(entries) as ContentSource;
 }
 

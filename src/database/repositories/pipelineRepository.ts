@@ -1,7 +1,7 @@
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 
 import {
-  addToEntry,
+  mergeEntryValues,
   getFirmEntryId,
   type PipelineEntry,
   type PipelineEntryValues,
@@ -87,7 +87,7 @@ export async function addPipelineEntry(
   const storedEntry = await findPipelineEntry(context, id);
   await savePipelineEntry(
     context,
-    storedEntry ? addToEntry(storedEntry, values) : { ...values, id },
+    storedEntry ? mergeEntryValues(storedEntry, values) : { ...values, id },
   );
   if (values.firmId === null) await linkContactsByCompany(context, values.firmName, id);
   return id;

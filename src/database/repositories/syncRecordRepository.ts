@@ -71,6 +71,6 @@ export async function markAllRowsDirty({ orm }: WriteContext): Promise<void> {
   for (const { table } of RECORD_TYPES) await orm.update(table).set({ isDirty: true });
 }
 
-export async function dropTombstones({ orm }: WriteContext): Promise<void> {
+export async function purgeTombstones({ orm }: WriteContext): Promise<void> {
   for (const { table } of RECORD_TYPES) await orm.delete(table).where(eq(table.deleted, true));
 }

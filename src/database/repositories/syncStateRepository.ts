@@ -1,7 +1,7 @@
 import { type Account } from '@/domain/account/account';
 
 import { type ReadContext, type WriteContext } from '../Database';
-import { dropTombstones, markAllRowsDirty } from './syncRecordRepository';
+import { purgeTombstones, markAllRowsDirty } from './syncRecordRepository';
 import migrations from '../migrations/migrations';
 import { syncStateTable as table } from '../schema/syncTables';
 
@@ -10,7 +10,7 @@ const MIGRATION_COUNT = migrations.journal.entries.length;
 export type SyncState = typeof table.$inferSelect;
 
 /** How far this device has pulled. */
-export type Checkpoint = Pick<SyncState, 'cursor' | 'unreadableDocumentIds'>;
+export type SyncCheckpoint = Pick<SyncState, 'cursor' | 'unreadableDocumentIds'>;
 
 export async function findSyncState({ orm }: ReadContext): Promise<SyncState | null> {
   return (await orm.select().from(table).get()) ?? null;
@@ -30,14 +30,17 @@ export async function updateSyncState(
 }
 
 /** After a migration the cursor restarts at 0, so that records an older build skipped are pulled. */
-export async function getCheckpoint(context: ReadContext): Promise<Checkpoint> {
+export async function getCheckpoint(context: ReadContext): Promise<SyncCheckpoint> {
   const state = await findSyncState(context);
   if (!state || state.cursor === null) return { cursor: null, unreadableDocumentIds: [] };
   if (state.migrationCount !== MIGRATION_COUNT) return { cursor: 0, unreadableDocumentIds: [] };
   return { cursor: state.cursor, unreadableDocumentIds: state.unreadableDocumentIds };
 }
 
-export async function saveCheckpoint({ orm }: WriteContext, checkpoint: Checkpoint): Promise<void> {
+export async function saveCheckpoint(
+  { orm }: WriteContext,
+  checkpoint: SyncCheckpoint,
+): Promise<void> {
   await orm.update(table).set({ ...checkpoint, migrationCount: MIGRATION_COUNT });
 }
 
@@ -49,7 +52,7 @@ export async function startSession(context: WriteContext, account: Account): Pro
   }
 
   // A deletion made outside this account must not delete the account's own record.
-  await dropTombstones(context);
+  await purgeTombstones(context);
   await markAllRowsDirty(context);
   await context.orm.delete(table);
   await context.orm.insert(table).values({

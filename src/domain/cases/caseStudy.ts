@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { contentTextSchema } from '@/domain/content/contentId';
+import { contentTextSchema } from '@/domain/content/contentFields';
 
 /** Plain text items whose only markup is `**bold**`. */
 const itemListSchema = z.array(contentTextSchema).min(1);
@@ -46,7 +46,7 @@ export type AnswerKey = z.infer<typeof answerKeySchema>;
 export type ModelingCase = Exclude<CaseStudy, { format: 'memo' }>;
 type CaseFormat = CaseStudy['format'];
 
-/** In the order of the vault, which leads with the shortest cases. */
+/** In display order, the shortest format first. */
 export const CASE_FORMATS: readonly CaseFormat[] = ['simple', 'threeStatement', 'memo'];
 
 export const CASE_FORMAT_LABELS: Record<CaseFormat, string> = {

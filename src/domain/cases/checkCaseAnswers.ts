@@ -50,12 +50,12 @@ export function formatExpectedAnswer(answerKey: AnswerKey, { id, unit }: AnswerF
 export function checkCaseAnswers(answerKey: AnswerKey, answers: CaseAnswers): AnswerCheck[] {
   return ANSWER_FIELDS.map((field) => ({
     id: field.id,
-    status: getStatus(answers[field.id] ?? null, answerKey[field.id], field.tolerance),
+    status: getAnswerStatus(answers[field.id] ?? null, answerKey[field.id], field.tolerance),
     expectedText: formatExpectedAnswer(answerKey, field),
   }));
 }
 
-function getStatus(
+function getAnswerStatus(
   actual: number | null,
   expected: number,
   tolerance: number,

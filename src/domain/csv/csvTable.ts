@@ -4,7 +4,7 @@ import { unescapeCell } from './cellEscaping';
 import { getLabelKey, HEADER_KEYS, NAME_FIELDS } from './csvFields';
 import { CsvFileError } from './CsvFileError';
 
-export const MAX_ROW_COUNT = 30_000;
+export const MAX_IMPORT_ROW_COUNT = 30_000;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 50_000;
@@ -102,6 +102,6 @@ export function readCsvTable(text: string): CsvTable {
     throw new CsvFileError('secondTable', Math.max(otherHeader.rowNumber, header.rowNumber));
   }
   if (rows.length === 0) throw new CsvFileError('noRows');
-  if (rows.length > MAX_ROW_COUNT) throw new CsvFileError('tooManyRows');
+  if (rows.length > MAX_IMPORT_ROW_COUNT) throw new CsvFileError('tooManyRows');
   return { header, rows };
 }

@@ -35,7 +35,7 @@ interface Tolerance {
   getLimit: (expected: number) => number;
 }
 
-export const TOLERANCES: Record<NumberUnit, Tolerance> = {
+export const QUIZ_TOLERANCES: Record<NumberUnit, Tolerance> = {
   money: { hint: 'Within 2% counts.', getLimit: (expected) => Math.abs(expected) * 0.02 },
   percent: { hint: 'Within half a point counts.', getLimit: () => 0.005 },
   multiple: { hint: 'Within 0.1x counts.', getLimit: () => 0.1 },
@@ -49,14 +49,14 @@ export function buildQuizQuestions(deal: DealFigures): QuizQuestion[] {
   );
 }
 
-export function createAnswerSchema(
+export function createQuizAnswerSchema(
   unit: NumberUnit,
 ): z.ZodType<{ answer: number }, { answer: string }> {
   return z.object({ answer: createRequiredFigureSchema(unit) });
 }
 
 export function gradeQuizAnswer(question: QuizQuestion, answer: number | null): QuizResponse {
-  const limit = TOLERANCES[question.unit].getLimit(question.value);
+  const limit = QUIZ_TOLERANCES[question.unit].getLimit(question.value);
   const isCorrect = answer !== null && isWithinTolerance(answer, question.value, limit);
   return { question, answer, isCorrect };
 }

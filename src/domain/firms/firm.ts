@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { moveMatchesFirst } from '@/domain/collections/collections';
-import { contentIdSchema, contentTextSchema } from '@/domain/content/contentId';
+import { contentIdSchema, contentTextSchema } from '@/domain/content/contentFields';
 import { type SearchDocument } from '@/domain/search/createSearch';
 
 export const FIRM_CATEGORIES = [

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { contentIdSchema, contentTextSchema } from '@/domain/content/contentId';
+import { contentIdSchema, contentTextSchema } from '@/domain/content/contentFields';
 import { type SearchDocument } from '@/domain/search/createSearch';
 
 export const DECKS = ['lbo', 'accounting', 'fit', 'markets'] as const;

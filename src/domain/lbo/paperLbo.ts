@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { contentIdSchema, contentTextSchema } from '@/domain/content/contentId';
+import { contentIdSchema, contentTextSchema } from '@/domain/content/contentFields';
 
 import { lboProblemSchema, type LboProblem } from './lboProblem';
 

@@ -35,7 +35,7 @@ export function getFirmEntryId(firmId: string): string {
 }
 
 /** Applies what was entered for a duplicate of `entry`. A field left at its default changes nothing. */
-export function addToEntry(entry: PipelineEntry, values: PipelineEntryValues): PipelineEntry {
+export function mergeEntryValues(entry: PipelineEntry, values: PipelineEntryValues): PipelineEntry {
   return {
     ...entry,
     stage: values.stage === 'target' ? entry.stage : values.stage,

@@ -18,7 +18,7 @@ const STAGE_CATEGORIES: Partial<Record<Stage, QuestionCategory[]>> = {
 /** From the most in need of practice to the least. */
 const PRACTICE_ORDER = ['weak', 'unseen', 'unrated', 'ok', 'strong'];
 
-export interface SelectionInputs {
+export interface QuestionSelectionInputs {
   /** The unlocked questions. Ties keep this order. */
   questions: readonly Question[];
   getStatus: GetQuestionStatus;
@@ -34,7 +34,7 @@ function sortByPracticeNeed({
   questions,
   getStatus,
   weakestCategories,
-}: SelectionInputs): Question[] {
+}: QuestionSelectionInputs): Question[] {
   function getCategoryRank({ category }: Question): number {
     const index = weakestCategories.indexOf(category);
     return index === -1 ? weakestCategories.length : index;
@@ -48,12 +48,12 @@ function sortByPracticeNeed({
 }
 
 /** Selects a mock interview of weak and then unseen questions, from the weakest categories first. */
-export function selectDrillQuestions(inputs: SelectionInputs): Question[] {
+export function selectDrillQuestions(inputs: QuestionSelectionInputs): Question[] {
   return sortByPracticeNeed(inputs).slice(0, MOCK_QUESTION_COUNT);
 }
 
 /** Selects three questions that suit `stage`, and one from each of the two weakest categories. */
-export function selectWarmUpQuestions(inputs: SelectionInputs, stage: Stage): Question[] {
+export function selectWarmUpQuestions(inputs: QuestionSelectionInputs, stage: Stage): Question[] {
   const candidates = sortByPracticeNeed(inputs);
   const stageCategories = STAGE_CATEGORIES[stage] ?? STORY_CATEGORIES;
   const selection: Question[] = [];

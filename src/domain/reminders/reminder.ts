@@ -15,7 +15,7 @@ export interface Reminder {
 
 type ReminderText = Pick<Reminder, 'title' | 'body'>;
 
-function getNamedText(item: AgendaItem): ReminderText {
+function getDetailedText(item: AgendaItem): ReminderText {
   switch (item.kind) {
     case 'entry':
       return { title: `Follow up with ${item.name}`, body: 'Tap to see your notes and contacts.' };
@@ -43,7 +43,7 @@ export function buildReminder(item: AgendaItem, isDiscreet: boolean): Reminder {
   return {
     id: `${item.kind}:${item.id}`,
     time: item.kind === 'event' ? item.time - millisecondsInHour : item.time,
-    ...(isDiscreet ? getDiscreetText(item) : getNamedText(item)),
+    ...(isDiscreet ? getDiscreetText(item) : getDetailedText(item)),
     link: getRecordLink(item),
   };
 }

@@ -8,7 +8,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { MAX_FILE_MEGABYTES } from '@/domain/csv/csvFile';
-import { MAX_ROW_COUNT } from '@/domain/csv/csvTable';
+import { MAX_IMPORT_ROW_COUNT } from '@/domain/csv/csvTable';
 import { formatNumber } from '@/domain/numbers/formatNumber';
 import { useImportFile } from '@/hooks/useCsvImport';
 
@@ -79,7 +79,8 @@ export function ImportScreen(): ReactElement {
         ))}
       </ListGroup>
       <AppText variant="caption" color="secondary">
-        Up to {formatNumber(MAX_ROW_COUNT)} rows and {MAX_FILE_MEGABYTES} MB, read on this phone.
+        Up to {formatNumber(MAX_IMPORT_ROW_COUNT)} rows and {MAX_FILE_MEGABYTES} MB, read on this
+        phone.
       </AppText>
     </ScrollScreen>
   );

@@ -1,6 +1,6 @@
 import { MAX_FILE_MEGABYTES } from '@/domain/csv/csvFile';
 import { type CsvFileError } from '@/domain/csv/CsvFileError';
-import { MAX_ROW_COUNT } from '@/domain/csv/csvTable';
+import { MAX_IMPORT_ROW_COUNT } from '@/domain/csv/csvTable';
 import { formatNumber } from '@/domain/numbers/formatNumber';
 
 const SAVE_ADVICE = 'In Excel, choose File, Save As, then CSV UTF-8, and import that file.';
@@ -21,7 +21,7 @@ export function describeFileError({ problem, rowNumber }: CsvFileError): {
       return { title: `This file is over ${MAX_FILE_MEGABYTES} MB`, message: SPLIT_ADVICE };
     case 'tooManyRows':
       return {
-        title: `This file has over ${formatNumber(MAX_ROW_COUNT)} rows`,
+        title: `This file has over ${formatNumber(MAX_IMPORT_ROW_COUNT)} rows`,
         message: SPLIT_ADVICE,
       };
     case 'empty':

@@ -11,11 +11,11 @@ import { MetricCards } from '@/components/MetricCards';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { TextButton } from '@/components/TextButton';
 import {
-  createAnswerSchema,
+  createQuizAnswerSchema,
   gradeQuizAnswer,
   type QuizQuestion,
   type QuizResponse,
-  TOLERANCES,
+  QUIZ_TOLERANCES,
 } from '@/domain/deals/dealQuiz';
 import { formatFigure } from '@/domain/deals/figure';
 import { useHaptics } from '@/hooks/useHaptics';
@@ -44,7 +44,7 @@ export function QuizStep({
   const [response, setResponse] = useState<QuizResponse | null>(null);
   const { control, handleSubmit } = useForm({
     defaultValues: { answer: '' },
-    resolver: zodResolver(createAnswerSchema(question.unit)),
+    resolver: zodResolver(createQuizAnswerSchema(question.unit)),
   });
 
   useAnnouncement(
@@ -74,7 +74,7 @@ export function QuizStep({
           <HeroHeading
             label={codeName}
             title={question.prompt}
-            caption={TOLERANCES[question.unit].hint}
+            caption={QUIZ_TOLERANCES[question.unit].hint}
           />
         </Row>
       </HeroCard>

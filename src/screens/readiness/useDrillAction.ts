@@ -1,8 +1,11 @@
 import { type LabeledAction } from '@/components/TextButton';
-import { selectDrillQuestions, type SelectionInputs } from '@/domain/readiness/selectQuestions';
+import {
+  selectDrillQuestions,
+  type QuestionSelectionInputs,
+} from '@/domain/readiness/selectQuestions';
 import { useRootNavigation } from '@/navigation/routes';
 
-export function useDrillAction(): (inputs: SelectionInputs) => LabeledAction {
+export function useDrillAction(): (inputs: QuestionSelectionInputs) => LabeledAction {
   const navigation = useRootNavigation();
   return (inputs) => ({
     label: 'Drill weak spots',

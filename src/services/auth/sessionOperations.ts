@@ -27,9 +27,9 @@ export async function signIn(
   const { auth } = await connectCloud(environment);
   const { account, activate } = await auth[mode](credentials);
 
-  const previous = await database.read(findSyncState);
-  const isSwitch = previous !== null && previous.accountId !== account.accountId;
-  const choice = isSwitch ? await confirmSwitch(previous.email, account.email) : 'keep';
+  const previousState = await database.read(findSyncState);
+  const isSwitch = previousState !== null && previousState.accountId !== account.accountId;
+  const choice = isSwitch ? await confirmSwitch(previousState.email, account.email) : 'keep';
   if (choice === null) return false;
 
   await activate();

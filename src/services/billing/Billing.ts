@@ -9,11 +9,11 @@ export type PurchaseOutcome =
 /** The store's subscriptions. Every method rejects when the store fails or is unavailable. */
 export interface Billing {
   getPlans(): Promise<Plan[]>;
-  purchase(planId: PlanId): Promise<PurchaseOutcome>;
+  purchasePlan(planId: PlanId): Promise<PurchaseOutcome>;
   /** May prompt for store credentials, so only a tap calls it. */
-  restore(): Promise<Entitlement | null>;
+  restorePurchases(): Promise<Entitlement | null>;
   getEntitlement(): Promise<Entitlement | null>;
-  /** Reports a change made outside a `purchase` call. Returns the unsubscribe function. */
+  /** Reports a change made outside a `purchasePlan` call. Returns the unsubscribe function. */
   subscribe(onEntitlementChange: () => void): () => void;
   /** The store's page for changing or cancelling the subscription. */
   readonly managementUrl: string;

@@ -46,7 +46,7 @@ export function createNativeBilling(
     });
   }
 
-  async function purchase(planId: PlanId): Promise<PurchaseOutcome> {
+  async function purchasePlan(planId: PlanId): Promise<PurchaseOutcome> {
     // Play treats the two products as independent subscriptions and would charge for both.
     const existingOutcome = resolveOutcome(await refreshTransactions());
     if (existingOutcome) return existingOutcome;
@@ -68,7 +68,7 @@ export function createNativeBilling(
     return resolveEntitlement(await refreshTransactions());
   }
 
-  async function restore(): Promise<Entitlement | null> {
+  async function restorePurchases(): Promise<Entitlement | null> {
     await nativeModule.syncTransactions?.();
     return getEntitlement();
   }
@@ -82,8 +82,8 @@ export function createNativeBilling(
 
   return {
     getPlans,
-    purchase,
-    restore,
+    purchasePlan,
+    restorePurchases,
     getEntitlement,
     subscribe,
     get managementUrl(): string {

@@ -15,8 +15,8 @@ export function createStoreBilling(): Billing {
 
   return {
     getPlans: rejectRequest,
-    purchase: rejectRequest,
-    restore: rejectRequest,
+    purchasePlan: rejectRequest,
+    restorePurchases: rejectRequest,
     getEntitlement: rejectRequest,
     subscribe: () => () => {},
     managementUrl: getManagementUrl(Platform.OS),

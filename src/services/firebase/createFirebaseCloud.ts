@@ -27,9 +27,9 @@ function openAccount(
   { auth, firestore, functions }: FirebaseClients,
   accountId: string,
 ): RemoteAccount {
-  const counter = doc(firestore, 'users', accountId);
+  const accountDocument = doc(firestore, 'users', accountId);
 
-  function sendAsOwner<Result>(request: () => Promise<Result>): Promise<Result> {
+  function sendAuthenticatedRequest<Result>(request: () => Promise<Result>): Promise<Result> {
     return sendRequest(async () => {
       await auth.authStateReady();
       if (auth.currentUser?.uid !== accountId) throw new CloudError('sessionExpired');
@@ -40,22 +40,22 @@ function openAccount(
   }
 
   function readDocument(path: string): Promise<DocumentSnapshot> {
-    return sendAsOwner(() => getDoc(doc(firestore, path)));
+    return sendAuthenticatedRequest(() => getDoc(doc(firestore, path)));
   }
 
   return {
-    readRevision: async () => (await readDocument(counter.path)).get('revision') ?? 0,
+    readRevision: async () => (await readDocument(accountDocument.path)).get('revision') ?? 0,
 
     async readChanges(name, cursor, handlePage) {
       const firstPageQuery = query(
-        collection(counter, name),
+        collection(accountDocument, name),
         where('revision', '>', cursor),
         orderBy('revision'),
         limit(PAGE_SIZE),
       );
       let pageQuery = firstPageQuery;
       while (true) {
-        const { docs } = await sendAsOwner(() => getDocs(pageQuery));
+        const { docs } = await sendAuthenticatedRequest(() => getDocs(pageQuery));
         if (docs.length === 0) return;
         await handlePage(
           docs.map((snapshot) => ({ collection: name, id: snapshot.id, data: snapshot.data() })),
@@ -66,10 +66,10 @@ function openAccount(
     },
 
     commitBatch: (revision, documents) =>
-      sendAsOwner(() => {
-        const batch = writeBatch(firestore).set(counter, { revision });
+      sendAuthenticatedRequest(() => {
+        const batch = writeBatch(firestore).set(accountDocument, { revision });
         for (const { collection: name, id, data } of documents) {
-          batch.set(doc(counter, name, id), { ...data, revision });
+          batch.set(doc(accountDocument, name, id), { ...data, revision });
         }
         return batch.commit();
       }),
@@ -79,7 +79,7 @@ function openAccount(
     readContentDocument: async (path) => (await readDocument(path)).data(),
 
     async deleteAccount() {
-      await sendAsOwner(() => httpsCallable(functions, 'deleteAccount')());
+      await sendAuthenticatedRequest(() => httpsCallable(functions, 'deleteAccount')());
     },
   };
 }

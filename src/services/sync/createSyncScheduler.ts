@@ -9,7 +9,7 @@ export interface SyncScheduler {
   /** Syncs at once. A failure schedules a retry, with exponential backoff. */
   syncNow: () => Promise<SyncStatus>;
   /** Syncs shortly, unless a sync or a retry is already scheduled. */
-  scheduleAfterEdit: () => void;
+  scheduleSyncAfterEdit: () => void;
   cancelTimer: () => void;
 }
 
@@ -37,9 +37,9 @@ export function createSyncScheduler(runSync: () => Promise<SyncStatus>): SyncSch
     return status;
   }
 
-  function scheduleAfterEdit(): void {
+  function scheduleSyncAfterEdit(): void {
     timer ??= setTimeout(syncNow, EDIT_DELAY_MS);
   }
 
-  return { syncNow, scheduleAfterEdit, cancelTimer };
+  return { syncNow, scheduleSyncAfterEdit, cancelTimer };
 }

@@ -14,7 +14,7 @@ async function readCursor(database: Database): Promise<number> {
 }
 
 /** Reads the revision counter. It rejects if the account has been deleted. */
-async function readCounter({ database, remote }: SyncContext): Promise<number> {
+async function readRevisionCounter({ database, remote }: SyncContext): Promise<number> {
   const revision = await remote.readRevision();
   if (revision === 0 && (await remote.hasDeletionMarker())) throw new CloudError('accountDeleted');
 
@@ -30,7 +30,7 @@ async function readCounter({ database, remote }: SyncContext): Promise<number> {
 
 /** Runs the protocol of docs/sync.md once. Resolves to the number of skipped records. */
 export async function syncRecords(context: SyncContext): Promise<number> {
-  let revision = await readCounter(context);
+  let revision = await readRevisionCounter(context);
 
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt += 1) {
     await pullChanges(context, revision);
@@ -38,7 +38,7 @@ export async function syncRecords(context: SyncContext): Promise<number> {
       return await pushChanges(context);
     } catch (error) {
       // No error code identifies a conflict. A counter that has moved does.
-      revision = await readCounter(context);
+      revision = await readRevisionCounter(context);
       if (revision === (await readCursor(context.database))) throw error;
     }
   }

@@ -44,15 +44,15 @@ export function runBeforeNextCommit(task: () => Promise<unknown>) {
   });
 }
 
-/** Fails every Firestore request from `cutIndex` on. A lost `response` has reached the server. */
-export function cutConnection(cutIndex: number, lostPart: 'request' | 'response') {
+/** Fails every Firestore request from `failureIndex` on. A lost `response` has reached the server. */
+export function interruptConnection(failureIndex: number, lostPart: 'request' | 'response') {
   // The SDK would log each failed request.
   setLogLevel('silent');
   let requestIndex = -1;
   interceptRequests('firestore', async (sendRequest) => {
     requestIndex += 1;
-    if (requestIndex < cutIndex) return sendRequest();
-    if (requestIndex === cutIndex && lostPart === 'response') await sendRequest();
+    if (requestIndex < failureIndex) return sendRequest();
+    if (requestIndex === failureIndex && lostPart === 'response') await sendRequest();
     throw new TypeError('fetch failed');
   });
 }

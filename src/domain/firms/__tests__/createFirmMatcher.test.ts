@@ -14,7 +14,7 @@ it.each([
 });
 
 it.each(['Bain & Company', 'Bain & Co.', 'Hellman', 'Example Bank, N.A.', ''])(
-  'does not guess at "%s"',
+  'returns null for "%s"',
   (name) => {
     expect(matchFirm(name)).toBeNull();
   },

@@ -59,7 +59,7 @@ export function listAnswerParts(attempt: AnsweredAttempt): AnswerPart[] {
   return parts;
 }
 
-/** Keeps the typed decimals, so that rounding cannot make a miss look within tolerance. */
+/** Keeps the typed decimals, so that rounding cannot make an incorrect answer appear within tolerance. */
 function formatAnswer(value: number | null, unit: NumberUnit): string | null {
   if (value === null) return null;
   switch (unit) {

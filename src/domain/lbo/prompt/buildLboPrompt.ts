@@ -1,4 +1,4 @@
-import { joinSentences } from '@/domain/lbo/joinSentences';
+import { joinSentences } from '@/domain/text/joinSentences';
 import { calculateLboAnswer } from '@/domain/lbo/lboAnswer';
 import type { LboProblem } from '@/domain/lbo/lboProblem';
 import { calculateLeverage } from '@/domain/lbo/model/leverage';

@@ -1,6 +1,6 @@
 import { solveEntryValuation, solveExitValuation } from '@/domain/lbo/backSolve';
 import type { LboResult } from '@/domain/lbo/calculateLbo';
-import { joinSentences } from '@/domain/lbo/joinSentences';
+import { joinSentences } from '@/domain/text/joinSentences';
 import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { calculateGrowthFactor } from '@/domain/lbo/model/compounding';
 import {

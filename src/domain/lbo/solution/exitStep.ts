@@ -1,5 +1,5 @@
 import type { LboResult } from '@/domain/lbo/calculateLbo';
-import { joinSentences } from '@/domain/lbo/joinSentences';
+import { joinSentences } from '@/domain/text/joinSentences';
 import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { formatMoic, formatMoney, formatMultiple } from '@/domain/numbers/formatNumber';
 import { isMultipleOf } from '@/domain/numbers/rounding';

@@ -1,6 +1,6 @@
 import { sumBy } from '@/domain/collections/collections';
 import type { LboResult } from '@/domain/lbo/calculateLbo';
-import { joinSentences } from '@/domain/lbo/joinSentences';
+import { joinSentences } from '@/domain/text/joinSentences';
 import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { isPikTranche } from '@/domain/lbo/tranches';
 import { formatMoney, formatPercent } from '@/domain/numbers/formatNumber';

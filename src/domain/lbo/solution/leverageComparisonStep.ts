@@ -1,5 +1,5 @@
 import { calculateLbo } from '@/domain/lbo/calculateLbo';
-import { joinSentences } from '@/domain/lbo/joinSentences';
+import { joinSentences } from '@/domain/text/joinSentences';
 import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { applyLeverage, listLeverageCases } from '@/domain/lbo/model/leverage';
 import { formatIrr, formatMoic, formatMoney, formatMultiple } from '@/domain/numbers/formatNumber';

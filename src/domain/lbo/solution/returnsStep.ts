@@ -1,5 +1,5 @@
 import { calculateLbo, type LboResult } from '@/domain/lbo/calculateLbo';
-import { joinSentences } from '@/domain/lbo/joinSentences';
+import { joinSentences } from '@/domain/text/joinSentences';
 import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { calculateGrowthFactor } from '@/domain/lbo/model/compounding';
 import { calculateNpv } from '@/domain/lbo/model/returns';

@@ -41,7 +41,7 @@ it('cancels a late reminder that names a firm once reminders are discreet', () =
   expect(planChanges(items, items, true).idsToCancel).toEqual(['entry:kkr']);
 });
 
-it('cancels the latest of 60 reminders to make room for a sooner one', () => {
+it('cancels the latest of 60 reminders when an earlier one is added', () => {
   const items = Array.from({ length: 60 }, (_, index) =>
     buildFollowUp(TOMORROW + index, `${index}`),
   );

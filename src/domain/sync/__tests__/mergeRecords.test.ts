@@ -28,12 +28,12 @@ describe('copies with one creationId', () => {
 });
 
 describe('independently created records', () => {
-  function mergeIndependent(local: Partial<SyncRecord>, remote: Partial<SyncRecord>) {
+  function mergeIndependentRecords(local: Partial<SyncRecord>, remote: Partial<SyncRecord>) {
     return mergeRecords(buildRecord({ ...local, creationId: 'device' }), buildRecord(remote), NOW);
   }
 
   it('become a local edit with the creationId of the server', () => {
-    expect(mergeIndependent({}, {})).toMatchObject({
+    expect(mergeIndependentRecords({}, {})).toMatchObject({
       creationId: 'server',
       updatedAt: 1000,
       isDirty: true,
@@ -41,43 +41,49 @@ describe('independently created records', () => {
   });
 
   it('advance past both copies on a slow clock', () => {
-    expect(mergeIndependent({}, { updatedAt: 5000 }).updatedAt).toBe(5001);
+    expect(mergeIndependentRecords({}, { updatedAt: 5000 }).updatedAt).toBe(5001);
   });
 
   it('keep a live local record over a later tombstone', () => {
-    expect(mergeIndependent({ notes: 'Local' }, { deleted: true, updatedAt: 200 })).toMatchObject({
+    expect(
+      mergeIndependentRecords({ notes: 'Local' }, { deleted: true, updatedAt: 200 }),
+    ).toMatchObject({
       deleted: false,
       notes: 'Local',
     });
   });
 
   it('keep a live remote record over a later tombstone', () => {
-    expect(mergeIndependent({ deleted: true, updatedAt: 200 }, { notes: 'Remote' })).toMatchObject({
+    expect(
+      mergeIndependentRecords({ deleted: true, updatedAt: 200 }, { notes: 'Remote' }),
+    ).toMatchObject({
       deleted: false,
       notes: 'Remote',
     });
   });
 
   it('join their notes, the earlier first', () => {
-    expect(mergeIndependent({ notes: 'Second', updatedAt: 200 }, { notes: 'First' }).notes).toBe(
-      'First\n\nSecond',
-    );
+    expect(
+      mergeIndependentRecords({ notes: 'Second', updatedAt: 200 }, { notes: 'First' }).notes,
+    ).toBe('First\n\nSecond');
   });
 
   it('do not repeat a note that the other contains', () => {
-    expect(mergeIndependent({ notes: 'Call' }, { notes: 'Call Sam' }).notes).toBe('Call Sam');
+    expect(mergeIndependentRecords({ notes: 'Call' }, { notes: 'Call Sam' }).notes).toBe(
+      'Call Sam',
+    );
   });
 
   it('take the later stage', () => {
     expect(
-      mergeIndependent({ stage: 'firstRound', updatedAt: 200 }, { stage: 'offer' }).stage,
+      mergeIndependentRecords({ stage: 'firstRound', updatedAt: 200 }, { stage: 'offer' }).stage,
     ).toBe('firstRound');
   });
 
   it('never replace a stage with Target', () => {
-    expect(mergeIndependent({ stage: 'target', updatedAt: 200 }, { stage: 'offer' }).stage).toBe(
-      'offer',
-    );
+    expect(
+      mergeIndependentRecords({ stage: 'target', updatedAt: 200 }, { stage: 'offer' }).stage,
+    ).toBe('offer');
   });
 });
 

@@ -2,7 +2,7 @@ import { rebaseEdit } from '../rebaseEdit';
 
 const original = { stage: 'target', notes: 'Original', contactIds: ['sam'] };
 
-it('keeps a synced change to a field that the form left alone', () => {
+it('keeps a synced change to a field that the form did not change', () => {
   const values = { stage: 'target', notes: 'Edited', contactIds: ['sam'] };
   const current = { stage: 'offer', notes: 'Original', contactIds: ['pat'] };
 

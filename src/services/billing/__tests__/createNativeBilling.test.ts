@@ -46,30 +46,32 @@ describe('getPlans', () => {
   });
 });
 
-describe('restore', () => {
+describe('restorePurchases', () => {
   it('returns the entitlement that the sync delivers', async () => {
     nativeModule.syncTransactions.mockImplementation(async () => {
       nativeModule.getCurrentTransactions.mockResolvedValue([buildTransaction()]);
     });
 
-    expect(await billing.restore()).toEqual(ENTITLEMENT);
+    expect(await billing.restorePurchases()).toEqual(ENTITLEMENT);
   });
 
   it('returns the entitlement on Android, which has no sync', async () => {
     nativeModule.getCurrentTransactions.mockResolvedValue([buildTransaction()]);
     const { syncTransactions, ...androidModule } = nativeModule;
 
-    expect(await createNativeBilling(androidModule, 'android').restore()).toEqual(ENTITLEMENT);
+    expect(await createNativeBilling(androidModule, 'android').restorePurchases()).toEqual(
+      ENTITLEMENT,
+    );
   });
 
   it('returns null when there is nothing to restore', async () => {
-    expect(await billing.restore()).toBeNull();
+    expect(await billing.restorePurchases()).toBeNull();
   });
 
   it('rejects when the sync fails', async () => {
     nativeModule.syncTransactions.mockRejectedValue(STORE_ERROR);
 
-    await expect(billing.restore()).rejects.toBe(STORE_ERROR);
+    await expect(billing.restorePurchases()).rejects.toBe(STORE_ERROR);
   });
 });
 

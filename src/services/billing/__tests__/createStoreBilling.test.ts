@@ -21,12 +21,17 @@ describe('without the native module', () => {
     jest.mocked(requireOptionalNativeModule).mockReturnValue(null);
   });
 
-  it.each(['getPlans', 'restore', 'getEntitlement'] as const)('rejects %s', async (methodName) => {
-    await expect(createStoreBilling()[methodName]()).rejects.toThrow('StoreBilling is unavailable');
-  });
+  it.each(['getPlans', 'restorePurchases', 'getEntitlement'] as const)(
+    'rejects %s',
+    async (methodName) => {
+      await expect(createStoreBilling()[methodName]()).rejects.toThrow(
+        'StoreBilling is unavailable',
+      );
+    },
+  );
 
   it('rejects purchase', async () => {
-    await expect(createStoreBilling().purchase('annual')).rejects.toThrow(
+    await expect(createStoreBilling().purchasePlan('annual')).rejects.toThrow(
       'StoreBilling is unavailable',
     );
   });

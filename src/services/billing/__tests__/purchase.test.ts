@@ -30,9 +30,9 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-describe('purchase', () => {
+describe('purchasePlan', () => {
   it('requests the product of the plan', async () => {
-    await billing.purchase('annual');
+    await billing.purchasePlan('annual');
 
     expect(nativeModule.purchaseProduct).toHaveBeenCalledWith('hurdle_premium_annual');
   });
@@ -40,13 +40,13 @@ describe('purchase', () => {
   it('grants the entitlement of a purchased transaction', async () => {
     stubPurchaseResult('completed', [buildTransaction()]);
 
-    expect(await billing.purchase('monthly')).toEqual(PURCHASED_OUTCOME);
+    expect(await billing.purchasePlan('monthly')).toEqual(PURCHASED_OUTCOME);
   });
 
   it('finishes a purchased transaction', async () => {
     stubPurchaseResult('completed', [buildTransaction({ id: 'transaction-7' })]);
 
-    await billing.purchase('monthly');
+    await billing.purchasePlan('monthly');
 
     expect(nativeModule.finishTransaction.mock.calls).toEqual([['transaction-7']]);
   });
@@ -56,31 +56,31 @@ describe('purchase', () => {
     stubPurchaseResult('completed', [buildTransaction()]);
     nativeModule.finishTransaction.mockRejectedValue(STORE_ERROR);
 
-    expect(await billing.purchase('monthly')).toEqual(PURCHASED_OUTCOME);
+    expect(await billing.purchasePlan('monthly')).toEqual(PURCHASED_OUTCOME);
   });
 
   it.each(['pending', 'cancelled'] as const)('reports a %s purchase', async (status) => {
     stubPurchaseResult(status);
 
-    expect(await billing.purchase('monthly')).toEqual({ status });
+    expect(await billing.purchasePlan('monthly')).toEqual({ status });
   });
 
   it('reports a completed flow with a pending transaction as pending', async () => {
     stubPurchaseResult('completed', [buildTransaction({ state: 'pending' })]);
 
-    expect(await billing.purchase('monthly')).toEqual({ status: 'pending' });
+    expect(await billing.purchasePlan('monthly')).toEqual({ status: 'pending' });
   });
 
   it('rejects an unverified transaction', async () => {
     stubPurchaseResult('completed', [buildTransaction({ state: 'unverified' })]);
 
-    await expect(billing.purchase('monthly')).rejects.toThrow('no valid transaction');
+    await expect(billing.purchasePlan('monthly')).rejects.toThrow('no valid transaction');
   });
 
   it('rejects when the store fails', async () => {
     nativeModule.purchaseProduct.mockRejectedValue(STORE_ERROR);
 
-    await expect(billing.purchase('monthly')).rejects.toBe(STORE_ERROR);
+    await expect(billing.purchasePlan('monthly')).rejects.toBe(STORE_ERROR);
   });
 
   it('queries again when the product is already owned', async () => {
@@ -89,19 +89,19 @@ describe('purchase', () => {
       .mockResolvedValueOnce([])
       .mockResolvedValueOnce([buildTransaction()]);
 
-    expect(await billing.purchase('monthly')).toEqual(PURCHASED_OUTCOME);
+    expect(await billing.purchasePlan('monthly')).toEqual(PURCHASED_OUTCOME);
   });
 
   it('rejects when an already owned product has no current transaction', async () => {
     stubPurchaseResult('alreadyOwned');
 
-    await expect(billing.purchase('monthly')).rejects.toThrow('status alreadyOwned');
+    await expect(billing.purchasePlan('monthly')).rejects.toThrow('status alreadyOwned');
   });
 
   it('returns the existing entitlement of a subscriber', async () => {
     nativeModule.getCurrentTransactions.mockResolvedValue([buildTransaction()]);
 
-    expect(await billing.purchase('annual')).toEqual(PURCHASED_OUTCOME);
+    expect(await billing.purchasePlan('annual')).toEqual(PURCHASED_OUTCOME);
   });
 
   it.each(['purchased', 'pending'] as const)(
@@ -111,7 +111,7 @@ describe('purchase', () => {
         buildTransaction({ productId: 'hurdle_premium_monthly', state }),
       ]);
 
-      await billing.purchase('annual');
+      await billing.purchasePlan('annual');
 
       expect(nativeModule.purchaseProduct).not.toHaveBeenCalled();
     },

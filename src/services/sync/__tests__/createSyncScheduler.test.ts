@@ -17,11 +17,11 @@ beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.useRealTimers());
 
 it('syncs once, 3 seconds after the first of several edits', async () => {
-  const { scheduleAfterEdit, syncSeconds } = createScheduler();
+  const { scheduleSyncAfterEdit, syncSeconds } = createScheduler();
 
-  scheduleAfterEdit();
+  scheduleSyncAfterEdit();
   await jest.advanceTimersByTimeAsync(2000);
-  scheduleAfterEdit();
+  scheduleSyncAfterEdit();
   await jest.runAllTimersAsync();
 
   expect(syncSeconds).toEqual([3]);
