@@ -11,7 +11,7 @@ export type RecordTable = SQLiteTable & Record<keyof typeof recordColumns, SQLit
 type MetadataKey = Exclude<keyof typeof mergeableRecordColumns, 'id'>;
 
 /** A record as the rest of the app sees it: its id and fields, without sync metadata. */
-export type RecordFields<Table extends RecordTable> = Omit<Table['$inferSelect'], MetadataKey>;
+type RecordFields<Table extends RecordTable> = Omit<Table['$inferSelect'], MetadataKey>;
 type RecordChanges<Table extends RecordTable> = Partial<RecordFields<Table>>;
 
 /** Keeps one statement far below SQLite's limit of 32,766 parameters. */

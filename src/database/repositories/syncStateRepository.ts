@@ -10,7 +10,7 @@ const MIGRATION_COUNT = migrations.journal.entries.length;
 export type SyncState = typeof table.$inferSelect;
 
 /** How far this device has pulled. */
-export type SyncCheckpoint = Pick<SyncState, 'cursor' | 'unreadableDocumentIds'>;
+type SyncCheckpoint = Pick<SyncState, 'cursor' | 'unreadableDocumentIds'>;
 
 export async function findSyncState({ orm }: ReadContext): Promise<SyncState | null> {
   return (await orm.select().from(table).get()) ?? null;

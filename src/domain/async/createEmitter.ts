@@ -1,7 +1,7 @@
 /** Registers `listener` and returns the function that removes it. */
 export type Subscribe<Event> = (listener: (event: Event) => void) => () => void;
 
-export interface Emitter<Event> {
+interface Emitter<Event> {
   subscribe: Subscribe<Event>;
   emit: (event: Event) => void;
 }

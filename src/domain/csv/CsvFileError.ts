@@ -1,4 +1,4 @@
-export type FileProblem =
+type FileProblem =
   | 'empty'
   | 'encoding'
   | 'noHeader'

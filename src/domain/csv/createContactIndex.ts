@@ -66,15 +66,19 @@ export function createContactIndex(): ContactIndex {
     if (group.length < MAX_COMPARISON_COUNT) groups.set(groupKey, [...group, identity]);
   }
 
+  function findMatchingIdentity(identity: Identity): Identity | undefined {
+    for (const key of listUniqueKeys(identity)) {
+      const match = identitiesByKey.get(key);
+      if (match) return match;
+    }
+    return groups.get(getGroupKey(identity))?.find((other) => !hasConflict(identity, other));
+  }
+
   return {
     addStoredContact: (contact) => addIdentity(getIdentity(contact, null)),
     findOrAddContact(contact, rowNumber) {
       const identity = getIdentity(contact, rowNumber);
-      const match =
-        listUniqueKeys(identity)
-          .map((key) => identitiesByKey.get(key))
-          .find(Boolean) ??
-        groups.get(getGroupKey(identity))?.find((other) => !hasConflict(identity, other));
+      const match = findMatchingIdentity(identity);
       if (!match) addIdentity(identity);
       return match ?? null;
     },

@@ -2,6 +2,8 @@ import { type Stage, STAGE_LABELS, STAGES } from '@/domain/pipeline/stage';
 
 import { getLabelKey } from './csvFields';
 
+const BLANK_CELL_PATTERN = /^[-–—]*$/;
+
 /** "Passed" and "Declined" are absent because they do not say which side ended the process. */
 const STAGE_ALIASES: Record<Stage, string[]> = {
   target: ['Targeting', 'Not started', 'To contact', 'Researching'],
@@ -26,6 +28,6 @@ const STAGES_BY_KEY = new Map(
 
 /** Returns the stage that `text` names, Target if it is blank, or null if it is unknown. */
 export function parseStage(text: string): Stage | null {
-  const key = getLabelKey(text);
-  return /^[-–—]*$/.test(text) ? 'target' : (STAGES_BY_KEY.get(key) ?? null);
+  if (BLANK_CELL_PATTERN.test(text)) return 'target';
+  return STAGES_BY_KEY.get(getLabelKey(text)) ?? null;
 }

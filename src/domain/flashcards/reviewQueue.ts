@@ -13,7 +13,7 @@ export interface CardGroups {
   missedCards: Card[];
 }
 
-function interleaveDecks(cards: Card[]): Card[] {
+function interleaveDecks(cards: readonly Card[]): Card[] {
   return [...groupByKey(cards, (card) => card.deck).values()]
     .flatMap((deckCards) => deckCards.map((card, deckIndex) => ({ card, deckIndex })))
     .sort((first, second) => first.deckIndex - second.deckIndex)
@@ -35,7 +35,7 @@ export function groupCards(
       .filter(({ dueDate }) => dueDate <= today)
       .sort((first, second) => first.dueDate.localeCompare(second.dueDate))
       .map(({ card }) => card),
-    newCards: interleaveDecks([...cards]).filter((card) => !progressById.has(card.id)),
+    newCards: interleaveDecks(cards).filter((card) => !progressById.has(card.id)),
     missedCards: reviewedCards
       .filter(({ lastMissedOn }) => lastMissedOn === today)
       .map(({ card }) => card),

@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { formatNumber } from '@/domain/numbers/formatNumber';
 
-export const MAX_NAME_LENGTH = 80;
-export const MAX_LINE_LENGTH = 300;
-export const MAX_NOTE_LENGTH = 5000;
+const MAX_NAME_LENGTH = 80;
+const MAX_LINE_LENGTH = 300;
+const MAX_NOTE_LENGTH = 5000;
 /** Sync concatenates notes that two devices wrote, so a stored note can exceed the typed limit. */
-export const MAX_MERGED_NOTE_LENGTH = 20_000;
+const MAX_MERGED_NOTE_LENGTH = 20_000;
 
 /** Counts UTF-16 code units, as firestore.rules does. Zod's `max` counts code points. */
 function limitLength(schema: z.ZodString, maximum: number): z.ZodString {

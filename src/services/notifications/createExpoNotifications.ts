@@ -2,7 +2,7 @@ import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
-import { RECORD_LINK_TYPES } from '@/domain/agenda/agendaItem';
+import { RECORD_LINK_TYPES, type RecordLink } from '@/domain/agenda/agendaItem';
 import { type Reminder } from '@/domain/reminders/reminder';
 
 import { type NotificationPermission, type Notifications } from './Notifications';
@@ -46,7 +46,7 @@ async function scheduleReminder({ id, time, title, body, link }: Reminder): Prom
   });
 }
 
-const subscribeToTaps: Notifications['subscribeToTaps'] = (listener) => {
+function subscribeToTaps(listener: (link: RecordLink) => void): () => void {
   let lastTapKey: string | undefined;
 
   function handleResponse(response: ExpoNotifications.NotificationResponse | null): void {
@@ -62,7 +62,7 @@ const subscribeToTaps: Notifications['subscribeToTaps'] = (listener) => {
   handleResponse(ExpoNotifications.getLastNotificationResponse());
   const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
   return () => subscription.remove();
-};
+}
 
 export function createExpoNotifications(): Notifications {
   ExpoNotifications.setNotificationHandler({

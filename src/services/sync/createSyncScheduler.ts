@@ -13,6 +13,11 @@ export interface SyncScheduler {
   cancelTimer: () => void;
 }
 
+/** An `offline` failure needs no retry, because reconnecting starts the next sync. */
+function needsRetry({ failure }: SyncStatus): boolean {
+  return failure !== null && failure !== 'offline' && isTransientFailure(failure);
+}
+
 export function createSyncScheduler(runSync: () => Promise<SyncStatus>): SyncScheduler {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -32,8 +37,7 @@ export function createSyncScheduler(runSync: () => Promise<SyncStatus>): SyncSch
     cancelTimer();
     const status = await runSync();
     if (status.failure === null) retryDelayMs = FIRST_RETRY_DELAY_MS;
-    // Offline, it is the return of the connection that starts the next sync.
-    else if (status.failure !== 'offline' && isTransientFailure(status.failure)) scheduleRetry();
+    if (needsRetry(status)) scheduleRetry();
     return status;
   }
 

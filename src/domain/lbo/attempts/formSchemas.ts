@@ -7,7 +7,7 @@ import { type LboAnswers } from './answerParts';
 import { type CheckpointId } from './checkpoints';
 import { type CheckpointAmounts } from './findMistake';
 
-export type AnswerInputs = Record<keyof LboAnswers, string>;
+type AnswerInputs = Record<keyof LboAnswers, string>;
 export type CheckpointInputs = Record<CheckpointId, string>;
 
 function hasAnyValue(values: Record<string, number | null>): boolean {

@@ -14,7 +14,8 @@ export function generateVariant(paperLbo: PaperLbo, seed: number): LboProblem {
 
   for (let sampleCount = 0; sampleCount < MAX_SAMPLE_COUNT; sampleCount += 1) {
     const assumptions = sampleAssumptions(paperLbo.assumptions, pickOption);
-    const task = isPlausibleDeal(assumptions) && adaptTask(paperLbo.task, assumptions, pickOption);
+    if (!isPlausibleDeal(assumptions)) continue;
+    const task = adaptTask(paperLbo.task, assumptions, pickOption);
     if (task) {
       return { ...getLboProblem(paperLbo), assumptions, task };
     }
