@@ -15,18 +15,21 @@ const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
 function checkBundle(platform: string, bundlePath: string): void {
   const { sources } = readJsonFile(`${bundlePath}.map`, sourceMapSchema);
-  if (!sources.includes('/src/App.tsx'))
+  if (!sources.includes('/src/App.tsx')) {
     throw new Error(`${bundlePath}.map does not list /src/App.tsx`);
+  }
   const forbiddenSources = sources.filter((source) => NON_PRODUCTION_SOURCE.test(source));
-  if (forbiddenSources.length > 0)
+  if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
+  }
 
   const { size } = statSync(bundlePath);
   console.log(`Hermes bundle, ${platform}: ${(size / 1e6).toFixed(2)} MB, no file from dev/`);
-  if (size > MAX_BUNDLE_BYTES)
+  if (size > MAX_BUNDLE_BYTES) {
     throw new Error(
       `The ${platform} bundle must be at most ${MAX_BUNDLE_BYTES} bytes, received ${size}`,
     );
+  }
 }
 
 execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {

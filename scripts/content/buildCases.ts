@@ -1,4 +1,4 @@
-import type { CaseStudy } from '@/domain/cases/caseStudy';
+import { type CaseStudy } from '@/domain/cases/caseStudy';
 
 import { buildCase } from './cases/buildCase';
 import { caseFrontMatterSchema } from './cases/caseFrontMatter';

@@ -4,8 +4,8 @@ import { calculateLboAnswer } from '@/domain/lbo/lboAnswer';
 import { paperLboSchema, type PaperLbo } from '@/domain/lbo/paperLbo';
 import { buildLboPrompt, type LboPrompt } from '@/domain/lbo/prompt/buildLboPrompt';
 import { buildSolutionSteps } from '@/domain/lbo/solution/buildSolutionSteps';
-import type { SolutionStep } from '@/domain/lbo/solution/solutionStep';
-import type { SolutionTable } from '@/domain/lbo/solution/solutionTable';
+import { type SolutionStep } from '@/domain/lbo/solution/solutionStep';
+import { type SolutionTable } from '@/domain/lbo/solution/solutionTable';
 import { isPlausibleDeal } from '@/domain/lbo/variants/isPlausibleDeal';
 
 import { readJsonFile } from './readContentFile';

@@ -51,8 +51,9 @@ it('converges on three devices after random edits, deletions and syncs', async (
         device.clock.now = NOW + stepIndex * 60_000 + CLOCK_OFFSETS_MS[deviceIndex]!;
         await device.write((context) => EDITS[edit]!(context, id, `Step ${stepIndex}.`));
         if (sync === 'device') await syncDevices(device);
-        if (sync === 'concurrent')
+        if (sync === 'concurrent') {
           await Promise.all(devices.map(({ manager }) => manager.runSync()));
+        }
       }
       await syncDevices(...devices, ...devices);
 

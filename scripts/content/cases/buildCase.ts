@@ -3,7 +3,7 @@ import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import { type CaseStudy, caseStudySchema } from '@/domain/cases/caseStudy';
 
 import { parseContent } from '../readContentFile';
-import type { CaseFrontMatter } from './caseFrontMatter';
+import { type CaseFrontMatter } from './caseFrontMatter';
 import {
   fillPlaceholders,
   mergePlaceholders,

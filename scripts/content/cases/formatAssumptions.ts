@@ -1,5 +1,5 @@
 import { formatDriver } from '@/domain/lbo/drivers';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { formatMoney, formatMultiple, formatPercent } from '@/domain/numbers/formatNumber';
 
 import { mergePlaceholders, type Placeholders } from './fillPlaceholders';

@@ -3,7 +3,7 @@ import {
   calculateNetAssetsAcquired,
   sumAssets,
 } from '@/domain/cases/balanceSheet';
-import type { StatementYear } from '@/domain/cases/projectStatements';
+import { type StatementYear } from '@/domain/cases/projectStatements';
 import { calculateLeverage } from '@/domain/lbo/model/leverage';
 import {
   formatIrr,
@@ -14,7 +14,7 @@ import {
 } from '@/domain/numbers/formatNumber';
 
 import { mergePlaceholders, type Placeholders, prefixPlaceholders } from './fillPlaceholders';
-import type { CaseSolution } from './solveCase';
+import { type CaseSolution } from './solveCase';
 
 /** Returns the placeholders for outputs of the model. */
 export function formatSolution({ assumptions, result, statements }: CaseSolution): Placeholders {

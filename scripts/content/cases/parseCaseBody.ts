@@ -1,4 +1,4 @@
-import type { CaseStudy } from '@/domain/cases/caseStudy';
+import { type CaseStudy } from '@/domain/cases/caseStudy';
 
 type CaseBody = Pick<CaseStudy, 'scenario' | 'deliverables' | 'strongAnswer' | 'mistakes'>;
 

@@ -1,10 +1,10 @@
 import { describeDriver } from '@/domain/lbo/drivers';
-import type { LboAssumptions, Tranche } from '@/domain/lbo/lboAssumptions';
+import { type LboAssumptions, type Tranche } from '@/domain/lbo/lboAssumptions';
 import { formatMoney, formatMultiple, formatPercent } from '@/domain/numbers/formatNumber';
 import { formatCount } from '@/domain/text/formatCount';
 
-import type { CaseFrontMatter } from './caseFrontMatter';
-import type { Placeholders } from './fillPlaceholders';
+import { type CaseFrontMatter } from './caseFrontMatter';
+import { type Placeholders } from './fillPlaceholders';
 import { buildAmountRows, formatAmountCell, renderTable } from './markdownTable';
 import { renderBalanceSheets } from './renderBalanceSheets';
 

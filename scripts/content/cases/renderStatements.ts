@@ -1,11 +1,11 @@
-import type { StatementYear } from '@/domain/cases/projectStatements';
-import type { Exit } from '@/domain/lbo/model/exit';
-import type { SourcesAndUses } from '@/domain/lbo/model/sourcesAndUses';
+import { type StatementYear } from '@/domain/cases/projectStatements';
+import { type Exit } from '@/domain/lbo/model/exit';
+import { type SourcesAndUses } from '@/domain/lbo/model/sourcesAndUses';
 import { formatMultiple } from '@/domain/numbers/formatNumber';
 
 import { buildAmountRows, type LineItem, renderTable, type TableRow } from './markdownTable';
 import { renderBalanceSheets } from './renderBalanceSheets';
-import type { CaseSolution } from './solveCase';
+import { type CaseSolution } from './solveCase';
 
 const SOURCES_AND_USES: LineItem<SourcesAndUses>[] = [
   { label: 'New debt', getAmount: (deal) => deal.debt },

@@ -4,7 +4,7 @@ import { calculateLbo, type LboResult } from '@/domain/lbo/calculateLbo';
 import { type LboAssumptions, lboAssumptionsSchema } from '@/domain/lbo/lboAssumptions';
 
 import { parseContent } from '../readContentFile';
-import type { CaseFrontMatter } from './caseFrontMatter';
+import { type CaseFrontMatter } from './caseFrontMatter';
 
 const BALANCE_TOLERANCE = 1e-6;
 

@@ -11,12 +11,12 @@ import { TERMINAL_STAGES } from '@/domain/pipeline/stage';
 
 import { type ReadContext, type WriteContext } from '../Database';
 import { findRecord, getFieldColumns, isLive, updateRecords } from '../records';
+import { IS_OUTREACH_CONTACT } from './outreachRepository';
 import { contactTable as contacts, outreachTable as outreach } from '../schema/contactTables';
 import {
   interviewEventTable as events,
   pipelineEntryTable as entries,
 } from '../schema/pipelineTables';
-import { IS_OUTREACH_CONTACT } from './outreachRepository';
 
 const IS_ACTIVE_ENTRY = isLive(entries, notInArray(entries.stage, [...TERMINAL_STAGES]));
 const LINKED_TABLES = { entry: entries, contact: contacts, event: events };

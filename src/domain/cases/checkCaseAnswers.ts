@@ -1,8 +1,8 @@
 import { formatIrr, formatMoic, formatMoney } from '@/domain/numbers/formatNumber';
 import { isWithinTolerance } from '@/domain/numbers/isWithinTolerance';
-import type { NumberUnit } from '@/domain/numbers/parseNumberInput';
+import { type NumberUnit } from '@/domain/numbers/parseNumberInput';
 
-import type { AnswerKey } from './caseStudy';
+import { type AnswerKey } from './caseStudy';
 
 interface AnswerField {
   id: keyof AnswerKey;

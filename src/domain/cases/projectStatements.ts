@@ -1,7 +1,7 @@
 import { sumBy } from '@/domain/collections/collections';
-import type { LboResult } from '@/domain/lbo/calculateLbo';
-import type { LboYear } from '@/domain/lbo/model/debtSchedule';
-import type { SourcesAndUses } from '@/domain/lbo/model/sourcesAndUses';
+import { type LboResult } from '@/domain/lbo/calculateLbo';
+import { type LboYear } from '@/domain/lbo/model/debtSchedule';
+import { type SourcesAndUses } from '@/domain/lbo/model/sourcesAndUses';
 
 import { type BalanceSheet, calculateNetAssetsAcquired } from './balanceSheet';
 
@@ -34,9 +34,7 @@ export function projectStatements(
   openingBalanceSheet?: BalanceSheet,
 ): Statements {
   const years = result.years.map(deriveStatementYear);
-  if (!openingBalanceSheet) {
-    return { years, balanceSheets: [] };
-  }
+  if (!openingBalanceSheet) return { years, balanceSheets: [] };
 
   let balanceSheet = applyPurchaseAccounting(openingBalanceSheet, result.sourcesAndUses);
   let previousRevenue = entryRevenue;

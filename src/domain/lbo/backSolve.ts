@@ -2,7 +2,7 @@ import { calculateGrowthFactor } from '@/domain/lbo/model/compounding';
 import { calculateNpv } from '@/domain/lbo/model/returns';
 
 import { calculateLbo } from './calculateLbo';
-import type { LboAssumptions } from './lboAssumptions';
+import { type LboAssumptions } from './lboAssumptions';
 
 interface Valuation {
   equity: number;

@@ -6,7 +6,7 @@ import { calculateReturns, type Returns } from '@/domain/lbo/model/returns';
 import { calculateSourcesAndUses, type SourcesAndUses } from '@/domain/lbo/model/sourcesAndUses';
 import { calculateValueBridge, type ValueBridge } from '@/domain/lbo/model/valueBridge';
 
-import type { LboAssumptions } from './lboAssumptions';
+import { type LboAssumptions } from './lboAssumptions';
 
 export interface LboResult extends Returns {
   sourcesAndUses: SourcesAndUses;

@@ -1,9 +1,9 @@
 import { formatMultiple, formatPercent } from '@/domain/numbers/formatNumber';
-import type { NumberUnit } from '@/domain/numbers/parseNumberInput';
+import { type NumberUnit } from '@/domain/numbers/parseNumberInput';
 
 import { solveEntryValuation, solveExitValuation } from './backSolve';
 import { calculateLbo } from './calculateLbo';
-import type { LboProblem } from './lboProblem';
+import { type LboProblem } from './lboProblem';
 
 const PRICE_TOLERANCE_RATIO = 0.02;
 const EXIT_MULTIPLE_TOLERANCE = 0.2;

@@ -38,21 +38,15 @@ const GROUPED_DIGITS = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
  * Text with two plausible values is reported as ambiguous. Each `message` is for the candidate.
  */
 export function parseNumberInput(text: string, unit: NumberUnit): ParsedNumberInput {
-  if (text.trim() === '') {
-    return { status: 'empty' };
-  }
+  if (text.trim() === '') return { status: 'empty' };
 
   const invalidResult = { status: 'invalid', message: INVALID_MESSAGES[unit] } as const;
   const parts = splitNumberParts(text);
-  if (!parts || (parts.hasCurrencySymbol && unit !== 'money')) {
-    return invalidResult;
-  }
+  if (!parts || (parts.hasCurrencySymbol && unit !== 'money')) return invalidResult;
 
   const factor = SUFFIX_FACTORS[unit][parts.suffix];
   const magnitude = parseMagnitude(parts.digits, unit === 'money' && factor === 1);
-  if (factor === undefined || magnitude === null) {
-    return invalidResult;
-  }
+  if (factor === undefined || magnitude === null) return invalidResult;
   const number = parts.isNegative ? -magnitude : magnitude;
   if (unit === 'percent' && parts.suffix === '' && number !== 0 && Math.abs(number) < 1) {
     const percent = removeFloatError(number * 100);
@@ -63,9 +57,7 @@ export function parseNumberInput(text: string, unit: NumberUnit): ParsedNumberIn
 
 function splitNumberParts(text: string): NumberParts | null {
   const match = NUMBER_PARTS.exec(text.trim().toLowerCase().replace(TYPOGRAPHIC_MINUS, '-'));
-  if (!match) {
-    return null;
-  }
+  if (!match) return null;
   const [, prefix = '', digits = '', suffix = ''] = match;
   return {
     isNegative: prefix.includes('-'),

@@ -1,5 +1,5 @@
 import { calculateLbo } from '@/domain/lbo/calculateLbo';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 
 import { type BalanceSheet, sumAssets, sumLiabilitiesAndEquity } from '../balanceSheet';
 import { projectStatements, type Statements } from '../projectStatements';

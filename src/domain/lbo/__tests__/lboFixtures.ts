@@ -1,6 +1,6 @@
-import type { AnsweredAttempt } from '@/domain/lbo/attempts/gradeAttempt';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
-import type { LboProblem } from '@/domain/lbo/lboProblem';
+import { type AnsweredAttempt } from '@/domain/lbo/attempts/gradeAttempt';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboProblem } from '@/domain/lbo/lboProblem';
 import { getLboProblem, type PaperLbo } from '@/domain/lbo/paperLbo';
 
 import { buildPaperLbos } from '../../../../scripts/content/buildPaperLbos';
@@ -9,9 +9,7 @@ export const PAPER_LBOS = buildPaperLbos();
 
 export function getPaperLbo(slug: string): PaperLbo {
   const paperLbo = PAPER_LBOS.find(({ id }) => id === `paper-lbo-${slug}`);
-  if (!paperLbo) {
-    throw new Error(`No paper LBO has the slug ${slug}`);
-  }
+  if (!paperLbo) throw new Error(`No paper LBO has the slug ${slug}`);
   return paperLbo;
 }
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { solveEntryValuation, solveExitValuation } from '@/domain/lbo/backSolve';
 import { calculateLbo } from '@/domain/lbo/calculateLbo';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { sumValues } from '@/domain/numbers/sumValues';
 
 fc.configureGlobal({ seed: 1, numRuns: 300 });

@@ -1,6 +1,6 @@
 import { calculateLbo } from '@/domain/lbo/calculateLbo';
-import type { LboProblem } from '@/domain/lbo/lboProblem';
-import type { SolutionStepId } from '@/domain/lbo/solution/solutionStep';
+import { type LboProblem } from '@/domain/lbo/lboProblem';
+import { type SolutionStepId } from '@/domain/lbo/solution/solutionStep';
 
 export type CheckpointId = 'equityCheck' | 'exitEbitda' | 'cumulativeFreeCashFlow' | 'exitEquity';
 

@@ -1,4 +1,4 @@
-import type { SolutionStepId } from '@/domain/lbo/solution/solutionStep';
+import { type SolutionStepId } from '@/domain/lbo/solution/solutionStep';
 import { formatMoney } from '@/domain/numbers/formatNumber';
 import { isWithinTolerance } from '@/domain/numbers/isWithinTolerance';
 
@@ -40,9 +40,7 @@ export function findMistake(
     }
   }
 
-  if (blankCheckpoints.length === checkpoints.length) {
-    return null;
-  }
+  if (blankCheckpoints.length === checkpoints.length) return null;
   const [firstBlankCheckpoint] = blankCheckpoints;
   if (firstBlankCheckpoint) {
     return {

@@ -1,5 +1,5 @@
 import { calculateLboAnswer } from '@/domain/lbo/lboAnswer';
-import type { LboProblem } from '@/domain/lbo/lboProblem';
+import { type LboProblem } from '@/domain/lbo/lboProblem';
 import { isWithinTolerance } from '@/domain/numbers/isWithinTolerance';
 import { roundToStep } from '@/domain/numbers/rounding';
 
@@ -37,9 +37,7 @@ export function gradeAttempt(attempt: AnsweredAttempt): AttemptGrade {
 
   const irr = gradeValue(attempt.answerIrr, expected.irr, IRR_RULE);
   const moic = gradeValue(attempt.answerMoic, expected.moic, MOIC_RULE);
-  if (!expected.solved) {
-    return { overall: combineStatuses([irr, moic]), irr, moic, solved: null };
-  }
+  if (!expected.solved) return { overall: combineStatuses([irr, moic]), irr, moic, solved: null };
 
   const solvedRule = { tolerance: expected.solved.tolerance, displayStep: SOLVED_DISPLAY_STEP };
   const solved = gradeValue(attempt.answerSolved, expected.solved.value, solvedRule);
@@ -47,9 +45,7 @@ export function gradeAttempt(attempt: AnsweredAttempt): AttemptGrade {
 }
 
 function gradeValue(actual: number | null, expected: number, rule: GradingRule): AnswerStatus {
-  if (actual === null) {
-    return 'unanswered';
-  }
+  if (actual === null) return 'unanswered';
   // The displayed value also counts, so that 21% is never marked incorrect beside "20.0%".
   const isCorrect =
     isWithinTolerance(actual, expected, rule.tolerance) ||
@@ -58,8 +54,6 @@ function gradeValue(actual: number | null, expected: number, rule: GradingRule):
 }
 
 function combineStatuses(statuses: readonly AnswerStatus[]): AnswerStatus {
-  if (statuses.every((status) => status === 'unanswered')) {
-    return 'unanswered';
-  }
+  if (statuses.every((status) => status === 'unanswered')) return 'unanswered';
   return statuses.every((status) => status === 'correct') ? 'correct' : 'incorrect';
 }

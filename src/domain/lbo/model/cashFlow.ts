@@ -1,4 +1,4 @@
-import type { OperatingYear } from './operatingProjection';
+import { type OperatingYear } from './operatingProjection';
 
 interface InterestExpense {
   cashInterest: number;

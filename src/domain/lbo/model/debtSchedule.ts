@@ -1,8 +1,8 @@
 import { sumBy } from '@/domain/collections/collections';
-import type { LboAssumptions, Tranche } from '@/domain/lbo/lboAssumptions';
+import { type LboAssumptions, type Tranche } from '@/domain/lbo/lboAssumptions';
 
 import { calculateCashFlow, type CashFlow } from './cashFlow';
-import type { OperatingYear } from './operatingProjection';
+import { type OperatingYear } from './operatingProjection';
 
 interface TrancheAccrual {
   beginningBalance: number;
@@ -75,9 +75,7 @@ function accrueTranches(
   const accruals = tranches.map((tranche, index) =>
     accrueInterest(tranche, previousYear?.tranches[index]),
   );
-  if (!dividendRecap) {
-    return accruals;
-  }
+  if (!dividendRecap) return accruals;
 
   const recapTranche = {
     amount: 0,

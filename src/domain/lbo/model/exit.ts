@@ -1,4 +1,4 @@
-import type { LboYear } from './debtSchedule';
+import { type LboYear } from './debtSchedule';
 
 export interface Exit {
   exitEbitda: number;

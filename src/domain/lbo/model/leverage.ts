@@ -1,4 +1,4 @@
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 
 import { calculateSourcesAndUses } from './sourcesAndUses';
 

@@ -1,4 +1,4 @@
-import type { AnnualCost, LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type AnnualCost, type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 
 import { calculateGrowthFactor } from './compounding';
 
@@ -53,9 +53,7 @@ function calculateCost(cost: AnnualCost, revenue: number): number {
 
 function calculateWorkingCapitalIncrease(assumptions: LboAssumptions, year: number): number {
   const { workingCapitalIncrease } = assumptions;
-  if ('amount' in workingCapitalIncrease) {
-    return workingCapitalIncrease.amount;
-  }
+  if ('amount' in workingCapitalIncrease) return workingCapitalIncrease.amount;
   const revenueChange =
     calculateRevenue(assumptions, year) - calculateRevenue(assumptions, year - 1);
   return workingCapitalIncrease.revenueChangeRatio * revenueChange;

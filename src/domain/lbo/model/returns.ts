@@ -1,7 +1,7 @@
 import { sumValues } from '@/domain/numbers/sumValues';
 
 import { calculateGrowthFactor } from './compounding';
-import type { LboYear } from './debtSchedule';
+import { type LboYear } from './debtSchedule';
 
 const TOTAL_LOSS_IRR = -1;
 const BISECTION_ITERATION_COUNT = 64;

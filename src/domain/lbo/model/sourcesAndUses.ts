@@ -1,5 +1,5 @@
 import { sumBy } from '@/domain/collections/collections';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 
 export interface SourcesAndUses {
   entryEbitda: number;

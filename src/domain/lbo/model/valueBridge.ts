@@ -1,7 +1,7 @@
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 
-import type { Exit } from './exit';
-import type { SourcesAndUses } from './sourcesAndUses';
+import { type Exit } from './exit';
+import { type SourcesAndUses } from './sourcesAndUses';
 
 /** Signed parts that sum to the gain: exit equity plus dividends, less entry equity. */
 export interface ValueBridge {

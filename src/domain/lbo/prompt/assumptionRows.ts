@@ -1,6 +1,6 @@
 import { describeDriver } from '@/domain/lbo/drivers';
-import type { LboAssumptions, Tranche } from '@/domain/lbo/lboAssumptions';
-import type { LboProblem } from '@/domain/lbo/lboProblem';
+import { type LboAssumptions, type Tranche } from '@/domain/lbo/lboAssumptions';
+import { type LboProblem } from '@/domain/lbo/lboProblem';
 import { listLeverageCases } from '@/domain/lbo/model/leverage';
 import { calculateSourcesAndUses } from '@/domain/lbo/model/sourcesAndUses';
 import { getTrancheName, isPikTranche } from '@/domain/lbo/tranches';
@@ -63,9 +63,7 @@ function buildFinancingRows({ assumptions, task }: LboProblem): AssumptionRow[] 
     const value = `${formatMoney(amount)} at ${formatPercent(cashInterestRate)}`;
     rows.push({ label: `Year ${year} recap loan`, value });
   }
-  if (fees > 0) {
-    rows.push({ label: 'Fees', value: formatMoney(fees) });
-  }
+  if (fees > 0) rows.push({ label: 'Fees', value: formatMoney(fees) });
   if (rolloverEquity > 0) {
     rows.push({ label: 'Rollover equity', value: formatMoney(rolloverEquity) });
   }
@@ -75,9 +73,7 @@ function buildFinancingRows({ assumptions, task }: LboProblem): AssumptionRow[] 
 function buildCostRows(assumptions: LboAssumptions): AssumptionRow[] {
   const depreciation = describeDriver(assumptions.depreciation);
   const capex = describeDriver(assumptions.capex);
-  if (depreciation === capex) {
-    return [{ label: 'D&A and capex', value: `${capex} each` }];
-  }
+  if (depreciation === capex) return [{ label: 'D&A and capex', value: `${capex} each` }];
   return [
     { label: 'D&A', value: depreciation },
     { label: 'Capex', value: capex },
@@ -100,9 +96,7 @@ function describeMargin({ entryMargin, exitMargin, holdYears }: LboAssumptions):
 
 function describeInterest(tranche: Tranche): string {
   const cashRate = formatPercent(tranche.cashInterestRate);
-  if (!isPikTranche(tranche)) {
-    return cashRate;
-  }
+  if (!isPikTranche(tranche)) return cashRate;
   const pikRate = `${formatPercent(tranche.pikInterestRate)} PIK`;
   return tranche.cashInterestRate > 0 ? `${cashRate} + ${pikRate}` : pikRate;
 }

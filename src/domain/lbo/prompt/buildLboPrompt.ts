@@ -1,9 +1,9 @@
-import { joinSentences } from '@/domain/text/joinSentences';
 import { calculateLboAnswer } from '@/domain/lbo/lboAnswer';
-import type { LboProblem } from '@/domain/lbo/lboProblem';
+import { type LboProblem } from '@/domain/lbo/lboProblem';
 import { calculateLeverage } from '@/domain/lbo/model/leverage';
 import { formatMultiple, formatPercent } from '@/domain/numbers/formatNumber';
 import { formatCount } from '@/domain/text/formatCount';
+import { joinSentences } from '@/domain/text/joinSentences';
 
 import { buildAssumptionRows, type AssumptionRow } from './assumptionRows';
 import { listConventions } from './conventions';

@@ -1,5 +1,5 @@
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
-import type { LboProblem } from '@/domain/lbo/lboProblem';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboProblem } from '@/domain/lbo/lboProblem';
 import { isPikTranche } from '@/domain/lbo/tranches';
 
 /** Lists the conventions that `problem` needs in order to have exactly one correct answer. */

@@ -1,6 +1,6 @@
 import { calculateLbo } from '@/domain/lbo/calculateLbo';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
-import type { LboProblem } from '@/domain/lbo/lboProblem';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboProblem } from '@/domain/lbo/lboProblem';
 import { applyLeverage, calculateLeverage } from '@/domain/lbo/model/leverage';
 import { calculateSourcesAndUses } from '@/domain/lbo/model/sourcesAndUses';
 import { formatIrr, formatMultiple } from '@/domain/numbers/formatNumber';

@@ -1,5 +1,5 @@
 import { calculateLbo, type LboResult } from '@/domain/lbo/calculateLbo';
-import type { LboProblem } from '@/domain/lbo/lboProblem';
+import { type LboProblem } from '@/domain/lbo/lboProblem';
 
 import { buildSolveExitMultipleStep, buildSolvePriceStep } from './backSolveSteps';
 import { buildEbitdaStep } from './ebitdaStep';
@@ -9,7 +9,7 @@ import { buildFreeCashFlowStep } from './freeCashFlowStep';
 import { buildLeverageComparisonStep } from './leverageComparisonStep';
 import { buildNetDebtStep } from './netDebtStep';
 import { buildReturnsStep } from './returnsStep';
-import type { SolutionStep } from './solutionStep';
+import { type SolutionStep } from './solutionStep';
 
 export function buildSolutionSteps(problem: LboProblem): SolutionStep[] {
   const { assumptions } = problem;

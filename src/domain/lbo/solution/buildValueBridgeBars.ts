@@ -1,6 +1,6 @@
 import { calculateLbo, type LboResult } from '@/domain/lbo/calculateLbo';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
-import type { ValueBridge } from '@/domain/lbo/model/valueBridge';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type ValueBridge } from '@/domain/lbo/model/valueBridge';
 import { isPikTranche } from '@/domain/lbo/tranches';
 import { formatChange, formatNumber } from '@/domain/numbers/formatNumber';
 import { roundToDecimals } from '@/domain/numbers/rounding';
@@ -50,9 +50,7 @@ function listValueChanges(assumptions: LboAssumptions, valueBridge: ValueBridge)
 }
 
 function getNetDebtLabel({ cashPolicy, tranches, dividendRecap }: LboAssumptions): string {
-  if (dividendRecap || tranches.some(isPikTranche)) {
-    return 'Net debt';
-  }
+  if (dividendRecap || tranches.some(isPikTranche)) return 'Net debt';
   return cashPolicy === 'sweep' ? 'Paydown' : 'Cash build';
 }
 
@@ -72,8 +70,6 @@ function buildChangeBar({ label, amount }: ValueChange, start: number): ValueBri
 }
 
 function getChangeKind(amount: number): ValueBridgeBar['kind'] {
-  if (amount === 0) {
-    return 'unchanged';
-  }
+  if (amount === 0) return 'unchanged';
   return amount > 0 ? 'increase' : 'decrease';
 }

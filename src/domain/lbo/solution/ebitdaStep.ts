@@ -1,11 +1,11 @@
-import type { LboResult } from '@/domain/lbo/calculateLbo';
-import { joinSentences } from '@/domain/text/joinSentences';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboResult } from '@/domain/lbo/calculateLbo';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { calculateGrowthFactor } from '@/domain/lbo/model/compounding';
 import { formatMoney, formatMultiple, formatPercent } from '@/domain/numbers/formatNumber';
 import { formatCount } from '@/domain/text/formatCount';
+import { joinSentences } from '@/domain/text/joinSentences';
 
-import type { SolutionStep } from './solutionStep';
+import { type SolutionStep } from './solutionStep';
 import { buildYearTable } from './solutionTable';
 
 export function buildEbitdaStep(assumptions: LboAssumptions, result: LboResult): SolutionStep {

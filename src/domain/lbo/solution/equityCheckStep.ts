@@ -1,11 +1,11 @@
-import type { LboResult } from '@/domain/lbo/calculateLbo';
-import { joinSentences } from '@/domain/text/joinSentences';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboResult } from '@/domain/lbo/calculateLbo';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { calculateLeverage } from '@/domain/lbo/model/leverage';
 import { getTrancheName } from '@/domain/lbo/tranches';
 import { formatMoney, formatMultiple, formatPercent } from '@/domain/numbers/formatNumber';
+import { joinSentences } from '@/domain/text/joinSentences';
 
-import type { SolutionStep } from './solutionStep';
+import { type SolutionStep } from './solutionStep';
 import { buildAmountTable } from './solutionTable';
 
 export function buildEquityCheckStep(assumptions: LboAssumptions, result: LboResult): SolutionStep {

@@ -1,10 +1,10 @@
-import type { LboResult } from '@/domain/lbo/calculateLbo';
-import { joinSentences } from '@/domain/text/joinSentences';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboResult } from '@/domain/lbo/calculateLbo';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { formatMoic, formatMoney, formatMultiple } from '@/domain/numbers/formatNumber';
 import { isMultipleOf } from '@/domain/numbers/rounding';
+import { joinSentences } from '@/domain/text/joinSentences';
 
-import type { SolutionStep } from './solutionStep';
+import { type SolutionStep } from './solutionStep';
 
 const DISPLAYED_MONEY_STEP = 0.1;
 

@@ -1,12 +1,12 @@
 import { sumBy } from '@/domain/collections/collections';
-import type { LboResult } from '@/domain/lbo/calculateLbo';
-import { joinSentences } from '@/domain/text/joinSentences';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboResult } from '@/domain/lbo/calculateLbo';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { isPikTranche } from '@/domain/lbo/tranches';
 import { formatMoney, formatPercent } from '@/domain/numbers/formatNumber';
 import { formatCount } from '@/domain/text/formatCount';
+import { joinSentences } from '@/domain/text/joinSentences';
 
-import type { SolutionStep } from './solutionStep';
+import { type SolutionStep } from './solutionStep';
 import { buildYearTable } from './solutionTable';
 
 export function buildFreeCashFlowStep(

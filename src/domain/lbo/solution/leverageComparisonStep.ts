@@ -1,10 +1,10 @@
 import { calculateLbo } from '@/domain/lbo/calculateLbo';
-import { joinSentences } from '@/domain/text/joinSentences';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { applyLeverage, listLeverageCases } from '@/domain/lbo/model/leverage';
 import { formatIrr, formatMoic, formatMoney, formatMultiple } from '@/domain/numbers/formatNumber';
+import { joinSentences } from '@/domain/text/joinSentences';
 
-import type { SolutionStep } from './solutionStep';
+import { type SolutionStep } from './solutionStep';
 import { buildRows, type SolutionTable } from './solutionTable';
 
 export function buildLeverageComparisonStep(

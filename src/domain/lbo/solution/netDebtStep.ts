@@ -1,14 +1,14 @@
 import { sumBy } from '@/domain/collections/collections';
-import type { LboResult } from '@/domain/lbo/calculateLbo';
-import { joinSentences } from '@/domain/text/joinSentences';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboResult } from '@/domain/lbo/calculateLbo';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { calculateGrowthFactor } from '@/domain/lbo/model/compounding';
-import type { LboYear } from '@/domain/lbo/model/debtSchedule';
+import { type LboYear } from '@/domain/lbo/model/debtSchedule';
 import { countTranches, getTrancheName, isPikTranche } from '@/domain/lbo/tranches';
 import { formatMoney, formatMultiple, formatPercent } from '@/domain/numbers/formatNumber';
 import { formatCount } from '@/domain/text/formatCount';
+import { joinSentences } from '@/domain/text/joinSentences';
 
-import type { SolutionStep } from './solutionStep';
+import { type SolutionStep } from './solutionStep';
 import { buildYearTable, type RowDefinition } from './solutionTable';
 
 export function buildNetDebtStep(assumptions: LboAssumptions, result: LboResult): SolutionStep {

@@ -1,6 +1,5 @@
 import { calculateLbo, type LboResult } from '@/domain/lbo/calculateLbo';
-import { joinSentences } from '@/domain/text/joinSentences';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { calculateGrowthFactor } from '@/domain/lbo/model/compounding';
 import { calculateNpv } from '@/domain/lbo/model/returns';
 import {
@@ -11,8 +10,9 @@ import {
   formatPercent,
 } from '@/domain/numbers/formatNumber';
 import { formatCount } from '@/domain/text/formatCount';
+import { joinSentences } from '@/domain/text/joinSentences';
 
-import type { SolutionStep } from './solutionStep';
+import { type SolutionStep } from './solutionStep';
 import { buildAmountTable } from './solutionTable';
 
 /** Candidates memorize the MOIC of each IRR that is a multiple of this step. */

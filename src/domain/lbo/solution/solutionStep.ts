@@ -1,4 +1,4 @@
-import type { SolutionTable } from './solutionTable';
+import { type SolutionTable } from './solutionTable';
 
 export type SolutionStepId =
   | 'equityCheck'

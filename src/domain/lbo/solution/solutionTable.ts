@@ -1,4 +1,4 @@
-import type { LboYear } from '@/domain/lbo/model/debtSchedule';
+import { type LboYear } from '@/domain/lbo/model/debtSchedule';
 import { formatNumber } from '@/domain/numbers/formatNumber';
 import { isMultipleOf } from '@/domain/numbers/rounding';
 

@@ -1,9 +1,9 @@
 import { solveEntryValuation, solveExitValuation } from '@/domain/lbo/backSolve';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
-import type { LboTask } from '@/domain/lbo/lboProblem';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboTask } from '@/domain/lbo/lboProblem';
 import { calculateLeverage } from '@/domain/lbo/model/leverage';
 
-import type { PickOption } from './seededPicker';
+import { type PickOption } from './seededPicker';
 
 const TARGET_IRRS = [0.2, 0.25] as const;
 const MIN_COMPARISON_LEVERAGE = 2;

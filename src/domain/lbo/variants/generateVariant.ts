@@ -1,4 +1,4 @@
-import type { LboProblem } from '@/domain/lbo/lboProblem';
+import { type LboProblem } from '@/domain/lbo/lboProblem';
 import { getLboProblem, type PaperLbo } from '@/domain/lbo/paperLbo';
 
 import { adaptTask } from './adaptTask';
@@ -16,9 +16,7 @@ export function generateVariant(paperLbo: PaperLbo, seed: number): LboProblem {
     const assumptions = sampleAssumptions(paperLbo.assumptions, pickOption);
     if (!isPlausibleDeal(assumptions)) continue;
     const task = adaptTask(paperLbo.task, assumptions, pickOption);
-    if (task) {
-      return { ...getLboProblem(paperLbo), assumptions, task };
-    }
+    if (task) return { ...getLboProblem(paperLbo), assumptions, task };
   }
   throw new Error(
     `No plausible variant of ${paperLbo.id} in ${MAX_SAMPLE_COUNT} samples with seed ${seed}`,

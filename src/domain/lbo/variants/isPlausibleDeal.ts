@@ -1,6 +1,6 @@
 import { calculateLbo } from '@/domain/lbo/calculateLbo';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
-import type { LboYear } from '@/domain/lbo/model/debtSchedule';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboYear } from '@/domain/lbo/model/debtSchedule';
 import { calculateSourcesAndUses } from '@/domain/lbo/model/sourcesAndUses';
 import { isMultipleOf } from '@/domain/numbers/rounding';
 
@@ -15,9 +15,7 @@ const MAX_IRR = 0.32;
 
 /** Returns true if a lender would finance the deal and it can be solved on paper. */
 export function isPlausibleDeal(assumptions: LboAssumptions): boolean {
-  if (!isPlausibleEntry(assumptions)) {
-    return false;
-  }
+  if (!isPlausibleEntry(assumptions)) return false;
   const { years, exit, irr } = calculateLbo(assumptions);
   return (
     years.every(isPlausibleYear) &&

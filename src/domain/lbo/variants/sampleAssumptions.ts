@@ -1,8 +1,8 @@
-import type { AnnualCost, LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type AnnualCost, type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { calculateSourcesAndUses } from '@/domain/lbo/model/sourcesAndUses';
 import { roundToStep } from '@/domain/numbers/rounding';
 
-import type { PickOption } from './seededPicker';
+import { type PickOption } from './seededPicker';
 
 // Sampled inputs are multiples of these steps, so that they suit pencil and paper.
 const REVENUE_STEP = 100;
@@ -55,9 +55,7 @@ function sampleRevenueGrowth(
   revenueScale: number,
   pickOption: PickOption,
 ): LboAssumptions['revenueGrowth'] {
-  if ('rate' in revenueGrowth) {
-    return { rate: pickOption([0.05, 0.08, 0.1, 0.12, 0.15]) };
-  }
+  if ('rate' in revenueGrowth) return { rate: pickOption([0.05, 0.08, 0.1, 0.12, 0.15]) };
   const growthScale = revenueScale * pickOption([0.6, 0.8, 1, 1.25, 1.5]);
   return { amount: roundInput(revenueGrowth.amount * growthScale, REVENUE_GROWTH_STEP) };
 }
@@ -124,9 +122,7 @@ function sampleDebt(
     cashInterestRate: shiftRate(tranche.cashInterestRate),
     pikInterestRate: shiftRate(tranche.pikInterestRate),
   }));
-  if (!base.dividendRecap) {
-    return { tranches };
-  }
+  if (!base.dividendRecap) return { tranches };
 
   const dividendRecap = {
     year: Math.max(1, base.dividendRecap.year - pickOption([0, 1])),

@@ -1,6 +1,6 @@
 import { getPaperLbo } from '@/domain/lbo/__tests__/lboFixtures';
 import { buildSolutionSteps } from '@/domain/lbo/solution/buildSolutionSteps';
-import type { SolutionStep } from '@/domain/lbo/solution/solutionStep';
+import { type SolutionStep } from '@/domain/lbo/solution/solutionStep';
 
 function findStep(slug: string, stepId: string): SolutionStep | undefined {
   return buildSolutionSteps(getPaperLbo(slug)).find((step) => step.id === stepId);

@@ -1,6 +1,6 @@
 import { buildAssumptions, getPaperLbo, PAPER_LBOS } from '@/domain/lbo/__tests__/lboFixtures';
 import { calculateLbo } from '@/domain/lbo/calculateLbo';
-import type { LboAssumptions } from '@/domain/lbo/lboAssumptions';
+import { type LboAssumptions } from '@/domain/lbo/lboAssumptions';
 import { lboProblemSchema, type LboProblem } from '@/domain/lbo/lboProblem';
 import { applyLeverage, calculateLeverage } from '@/domain/lbo/model/leverage';
 import { buildLboPrompt } from '@/domain/lbo/prompt/buildLboPrompt';
