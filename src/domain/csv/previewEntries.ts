@@ -16,7 +16,7 @@ export function previewEntries(
   const matchHeadhunter = createEmployerMatcher({ firms: [], entries: [], headhunters });
 
   function getFirmKey({ firmId, firmName }: PipelineEntryValues): string {
-    return firmId ?? matchFirm(firmName).firmId ?? `custom:${getCompanyKey(firmName) || firmName}`;
+    return firmId ?? matchFirm(firmName).firmId ?? `custom:${getCompanyKey(firmName)}`;
   }
 
   const duplicateMessages = new Map(

@@ -6,7 +6,8 @@ const LEGAL_SUFFIXES = /( (llc|lp|llp|inc|ltd|limited|plc|co|corp|sa|ag|ab|gmbh)
 /** Reduces a company name to a key that ignores case, punctuation, "The" and the legal form. */
 export function getCompanyKey(name: string): string {
   const terms = tokenizeText(name).filter((term) => term !== 'and');
-  return terms.join(' ').replace(/^the /, '').replace(LEGAL_SUFFIXES, '');
+  // A name with no letter or digit is its own key.
+  return terms.join(' ').replace(/^the /, '').replace(LEGAL_SUFFIXES, '') || name;
 }
 
 /**
