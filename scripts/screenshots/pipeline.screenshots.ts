@@ -55,6 +55,15 @@ test('an entry with reminders denied', async ({ page }) => {
   await captureScreen(page, 'entry-reminders-off');
 });
 
+test('a closed entry', async ({ page }) => {
+  await openPreview(page, 'pipeline/firm-kkr', SAMPLE);
+  await clickButton(page, 'Move to stage');
+  await clickButton(page, 'Rejected');
+  await captureScreen(page, 'entry-closed');
+  await clickButton(page, 'Add interview');
+  await captureScreen(page, 'event-form-closed');
+});
+
 test('an entry with a long name', async ({ page }) => {
   await openPreview(page, 'pipeline/long-name', SAMPLE);
   await captureScreen(page, 'entry-long-name');

@@ -1,5 +1,5 @@
 import { type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/contexts/ThemeContext';
 import { type Tone } from '@/theme/colors';
@@ -34,7 +34,7 @@ export function Banner({
   useAnnouncement(isAnnounced ? `${title}. ${message ?? ''}` : undefined);
   const backgroundColor = useColors().tones[tone].tint;
   return (
-    <Row isWrapping style={[styles.banner, { backgroundColor }]}>
+    <View style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} color={tone} />
       <Column isFlexible style={styles.text}>
         <AppText variant="smallStrong" color={tone}>
@@ -47,18 +47,21 @@ export function Banner({
           {secondaryAction && <TextButton {...secondaryAction} color={tone} />}
           <TextButton {...action} color={tone} />
         </Row>
-      )}
-    </Row>
+      )}{' '}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'flex-end',
-    rowGap: 0,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.button,
   },
   // The actions wrap below the text rather than squeezing it.
-  text: { minWidth: 150, paddingVertical: spacing.md },
+  text: { minWidth: 128, paddingVertical: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { radius, spacing } from '@/theme/spacing';
@@ -23,6 +23,9 @@ interface ButtonProps {
   isFlexible?: boolean;
 }
 
+/** In a narrower window, two buttons share a row only without their icons. */
+const MIN_WIDTH_FOR_ROW_ICONS = 375;
+
 const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
   primary: 'inverse',
   secondary: 'neutral',
@@ -42,6 +45,8 @@ export function Button({
   const styles = useStyles();
   const color = LABEL_COLORS[variant];
   const spinnerColor = useTextColor(color);
+  const isNarrowWindow = useWindowDimensions().width < MIN_WIDTH_FOR_ROW_ICONS;
+  const hasIcons = !(isFlexible && isNarrowWindow);
 
   return (
     <Touchable
@@ -52,11 +57,11 @@ export function Button({
       style={[styles.button, styles[variant], isFlexible && styles.flexible]}
     >
       {isLoading && <ActivityIndicator color={spinnerColor} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
+      {hasIcons && icon && !isLoading && <Icon name={icon} size={18} color={color} />}
       <AppText variant="rowTitle" color={color} align="center">
         {label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
+      {hasIcons && trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
     </Touchable>
   );
 }

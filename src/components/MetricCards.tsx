@@ -28,7 +28,7 @@ export function MetricCards({ metrics }: { metrics: readonly Metric[] }): ReactE
   return (
     <Row align="stretch" isWrapping>
       {metrics.map(({ label, value, badge, description }) => (
-        <Card key={label} style={{ flexGrow: 1, flexBasis }}>
+        <Card key={label} style={[styles.card, { flexBasis }]}>
           <Column accessible aria-label={description} gap="xs" align="flex-start">
             <AppText variant="label" color="secondary">
               {label}
@@ -45,5 +45,6 @@ export function MetricCards({ metrics }: { metrics: readonly Metric[] }): ReactE
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, paddingRight: 0 },
   value: { lineHeight: typography.display.lineHeight },
 });

@@ -68,6 +68,22 @@ test('a dragged entry keeps its new index after a reload', async ({ page }) => {
   await expect(cards).toHaveText([/KKR/, /Carlyle/]);
 });
 
+test('the Kanban board follows a card back to the first column', async ({ page }) => {
+  await openPreview(page, 'pipeline/new');
+  await fillField(page, 'Firm', 'KKR');
+  await clickButton(page, 'Stage, Target');
+  await clickButton(page, 'Superday');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Back');
+  await clickTab(page, 'Pipeline');
+  await clickTab(page, 'Kanban');
+
+  await clickButton(page, 'Move KKR');
+  await clickButton(page, 'Target');
+
+  await expect(page.getByRole('button', { name: 'KKR, Target, 0/7' })).toBeInViewport();
+});
+
 test('a purchase from the fake store survives a reload', async ({ page }) => {
   await openPreview(page, 'me');
   await clickButton(page, /^Premium/);

@@ -30,7 +30,7 @@ export function FollowUpRow({ followUp }: { followUp: FollowUp }): ReactElement 
             formatDateTime(time, now),
             followUp.kind === 'outreach' && followUp.company,
           )}
-          maxLineCount={2}
+          maxLineCount={3}
           leading={
             followUp.kind === 'entry' ? (
               <FirmLogo name={name} firmId={followUp.firmId} size={IMAGE_SIZE} />

@@ -1,5 +1,4 @@
 import { type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
@@ -9,9 +8,6 @@ import { type Lesson } from '@/domain/lessons/lesson';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useSetLessonCompletion } from '@/hooks/useLessons';
 import { useRootNavigation } from '@/navigation/routes';
-
-/** In a narrower window the two buttons share a row only without their icons. */
-const MIN_WIDTH_FOR_ICONS = 375;
 
 export interface LessonActionsProps {
   lesson: LessonStatus;
@@ -24,7 +20,6 @@ export function LessonActions({ lesson, nextLesson }: LessonActionsProps): React
   const canAccess = useCanAccess();
   const playFeedback = useHaptics();
   const setLessonCompletion = useSetLessonCompletion();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const isComplete = isLessonComplete(lesson);
   const completionIcon = isComplete ? 'checkmark-circle' : 'checkmark';
   const nextIcon = nextLesson && canAccess(nextLesson) ? 'arrow-forward' : 'lock-closed';
@@ -44,7 +39,7 @@ export function LessonActions({ lesson, nextLesson }: LessonActionsProps): React
     <Row gap="sm" isWrapping>
       <Button
         variant="secondary"
-        icon={hasIcons ? completionIcon : undefined}
+        icon={completionIcon}
         label={isComplete ? 'Done · Undo' : 'Mark complete'}
         onPress={toggleCompletion}
         isFlexible
@@ -52,7 +47,7 @@ export function LessonActions({ lesson, nextLesson }: LessonActionsProps): React
       {nextLesson ? (
         <Button
           label="Next lesson"
-          trailingIcon={hasIcons ? nextIcon : undefined}
+          trailingIcon={nextIcon}
           onPress={() => openLesson(nextLesson)}
           isFlexible
         />

@@ -63,6 +63,11 @@ export const SearchResults = memo(function SearchResults({
 
   return (
     <>
+      <ResultGroup title="Firms">
+        {matches.firms.map((firm) => (
+          <FirmRow key={firm.id} firm={firm} />
+        ))}
+      </ResultGroup>
       <ResultGroup title="Contacts">
         {matches.contacts.map((contact) => (
           <ContactRow
@@ -70,11 +75,6 @@ export const SearchResults = memo(function SearchResults({
             contact={contact}
             subtitle={joinDetails(contact.role, contact.company)}
           />
-        ))}
-      </ResultGroup>
-      <ResultGroup title="Firms">
-        {matches.firms.map((firm) => (
-          <FirmRow key={firm.id} firm={firm} />
         ))}
       </ResultGroup>
       <ResultGroup title="Lessons">
