@@ -47,7 +47,7 @@ export function Banner({
           {secondaryAction && <TextButton {...secondaryAction} color={tone} />}
           <TextButton {...action} color={tone} />
         </Row>
-      )}{' '}
+      )}
     </View>
   );
 }
