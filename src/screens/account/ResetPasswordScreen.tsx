@@ -2,11 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useSingleFlight } from '@/components/hooks/useSingleFlight';
-import { Column } from '@/components/Layout';
+import { PageHeading } from '@/components/PageHeading';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useAccountContext } from '@/contexts/AccountContext';
 import { emailFormSchema } from '@/domain/account/account';
@@ -61,16 +60,14 @@ export function ResetPasswordScreen({
       header={<ScreenHeader />}
       footer={<Button label="Send reset link" isLoading={isPending} onPress={submitForm} />}
     >
-      <Column gap="sm">
-        <AppText variant="display" role="heading">
-          Reset your password
-        </AppText>
-        {failure ? (
+      <PageHeading
+        title="Reset your password"
+        summary={failure ? undefined : 'Get a link by email to set a new one.'}
+      >
+        {failure && (
           <FailureBanner title="Couldn't send the link" failure={failure} onRetry={submitForm} />
-        ) : (
-          <AppText color="secondary">Get a link by email to set a new one.</AppText>
         )}
-      </Column>
+      </PageHeading>
       <FormTextField
         control={form.control}
         name="email"

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { useSingleFlight } from '@/components/hooks/useSingleFlight';
 import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
+import { PageHeading } from '@/components/PageHeading';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { TextButton } from '@/components/TextButton';
 import { useAccountContext } from '@/contexts/AccountContext';
@@ -89,16 +89,11 @@ export function SignInForm(): ReactElement {
         </>
       }
     >
-      <Column gap="sm">
-        <AppText variant="display" role="heading">
-          {text.title}
-        </AppText>
-        {failure ? (
+      <PageHeading title={text.title} summary={failure ? undefined : text.summary}>
+        {failure && (
           <FailureBanner title={text.failureTitle} failure={failure} onRetry={submitForm} />
-        ) : (
-          <AppText color="secondary">{text.summary}</AppText>
         )}
-      </Column>
+      </PageHeading>
       <FormTextField
         control={form.control}
         name="email"

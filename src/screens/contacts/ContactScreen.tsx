@@ -1,10 +1,8 @@
 import { type ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
+import { NotesCard } from '@/components/NotesCard';
 import { PROFILE_IMAGE_SIZE, ProfileHeading } from '@/components/ProfileHeading';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { joinDetails } from '@/domain/text/joinDetails';
@@ -17,8 +15,8 @@ import { EmployerLink } from './EmployerLink';
 import { OutreachTimeline } from './OutreachTimeline';
 import { FollowUpBanner } from '../agenda/FollowUpBanner';
 import { RecordFallback } from '../shared/RecordFallback';
+import { RecordHeader } from '../shared/RecordHeader';
 import { RemindersBanner } from '../shared/RemindersBanner';
-import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function ContactScreen({ route, navigation }: ScreenProps<'Contact'>): ReactElement {
   const { contactId } = route.params;
@@ -32,15 +30,9 @@ export function ContactScreen({ route, navigation }: ScreenProps<'Contact'>): Re
   return (
     <ScrollScreen
       header={
-        <ScreenHeader
+        <RecordHeader
           title="Contact"
-          trailing={
-            <IconButton
-              icon="create-outline"
-              label="Edit"
-              onPress={() => navigation.navigate('EditContact', { contactId })}
-            />
-          }
+          onEdit={() => navigation.navigate('EditContact', { contactId })}
         />
       }
       footer={
@@ -62,13 +54,7 @@ export function ContactScreen({ route, navigation }: ScreenProps<'Contact'>): Re
         <FollowUpBanner key={id} kind="outreach" id={id} name={contact.name} time={followUpAt} />
       ))}
       {followUps.length > 0 && <RemindersBanner />}
-      {contact.notes !== '' && (
-        <Card title="Notes">
-          <AppText variant="small" selectable>
-            {contact.notes}
-          </AppText>
-        </Card>
-      )}
+      {contact.notes !== '' && <NotesCard title="Notes" notes={contact.notes} />}
       <OutreachTimeline outreach={outreach} />
     </ScrollScreen>
   );

@@ -6,12 +6,12 @@ import { useSingleFlight } from '@/components/hooks/useSingleFlight';
 import { IconCircle } from '@/components/IconCircle';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
+import { PageHeading } from '@/components/PageHeading';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { EXPORT_KINDS } from '@/domain/csv/csvFields';
 import { useExportRowCounts, useShareExport } from '@/hooks/useCsvExport';
 import { type ScreenProps } from '@/navigation/routes';
 
-import { CsvIntroduction } from './CsvIntroduction';
 import { formatRecordCount, KIND_ICONS, KIND_LABELS } from './csvKinds';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
@@ -40,9 +40,9 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElemen
 
   return (
     <ScrollScreen header={header} gap="xl">
-      <CsvIntroduction
+      <PageHeading
         title="Take it with you"
-        message="Each list becomes a dated file that opens in Excel, Numbers or Google Sheets."
+        summary="Each list becomes a dated file that opens in Excel, Numbers or Google Sheets."
       />
       <ListGroup>
         {EXPORT_KINDS.map((kind) => {

@@ -6,13 +6,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconCircle } from '@/components/IconCircle';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
+import { PageHeading } from '@/components/PageHeading';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { MAX_FILE_MEGABYTES } from '@/domain/csv/csvFile';
 import { MAX_IMPORT_ROW_COUNT } from '@/domain/csv/csvTable';
 import { formatNumber } from '@/domain/numbers/formatNumber';
 import { useImportFile } from '@/hooks/useCsvImport';
 
-import { CsvIntroduction } from './CsvIntroduction';
 import { describeFileError } from './describeFileError';
 import { FileImport } from './FileImport';
 import { ScreenHeader } from '../shared/ScreenHeader';
@@ -69,9 +69,9 @@ export function ImportScreen(): ReactElement {
         />
       }
     >
-      <CsvIntroduction
+      <PageHeading
         title="Bring your tracker"
-        message="You'll see a preview first. Nothing is added until you confirm it."
+        summary="You'll see a preview first. Nothing is added until you confirm it."
       />
       <ListGroup>
         {SOURCES.map(({ icon, ...text }) => (

@@ -4,7 +4,6 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DataTable } from '@/components/DataTable';
 import { EmptyCard } from '@/components/EmptyCard';
-import { IconButton } from '@/components/IconButton';
 import { IconCircle } from '@/components/IconCircle';
 import { Row } from '@/components/Layout';
 import { PROFILE_IMAGE_SIZE, ProfileHeading } from '@/components/ProfileHeading';
@@ -20,7 +19,7 @@ import { type ScreenProps } from '@/navigation/routes';
 import { ConfidentialityNotice } from './ConfidentialityNotice';
 import { DealNotes } from './DealNotes';
 import { RecordFallback } from '../shared/RecordFallback';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { RecordHeader } from '../shared/RecordHeader';
 
 function FigureCards({ deal }: { deal: DealFigures }): ReactElement {
   const computedFigures = listComputedFigures(deal);
@@ -55,15 +54,9 @@ export function DealScreen({ route, navigation }: ScreenProps<'Deal'>): ReactEle
   return (
     <ScrollScreen
       header={
-        <ScreenHeader
+        <RecordHeader
           title="Deal sheet"
-          trailing={
-            <IconButton
-              icon="create-outline"
-              label="Edit"
-              onPress={() => navigation.navigate('EditDeal', { dealId })}
-            />
-          }
+          onEdit={() => navigation.navigate('EditDeal', { dealId })}
         />
       }
       footer={

@@ -2,7 +2,6 @@ import { type ReactElement } from 'react';
 
 import { HeroCard } from '@/components/HeroCard';
 import { HeroHeading } from '@/components/HeroHeading';
-import { IconButton } from '@/components/IconButton';
 import { IconCircle } from '@/components/IconCircle';
 import { Row } from '@/components/Layout';
 import { ListGroup } from '@/components/ListGroup';
@@ -27,7 +26,7 @@ import { EntryActions } from '../pipeline/EntryActions';
 import { EntryRow } from '../pipeline/EntryRow';
 import { AutosavedNoteField } from '../shared/AutosavedNoteField';
 import { RecordFallback } from '../shared/RecordFallback';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { RecordHeader } from '../shared/RecordHeader';
 
 function EventDetail({
   event,
@@ -48,15 +47,9 @@ function EventDetail({
   return (
     <ScrollScreen
       header={
-        <ScreenHeader
+        <RecordHeader
           title={EVENT_KIND_LABELS[kind]}
-          trailing={
-            <IconButton
-              icon="create-outline"
-              label="Edit"
-              onPress={() => navigation.navigate('EditEvent', { eventId: event.id })}
-            />
-          }
+          onEdit={() => navigation.navigate('EditEvent', { eventId: event.id })}
         />
       }
       footer={<EntryActions entry={entry} />}

@@ -1,15 +1,8 @@
 import { type ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { NotesCard } from '@/components/NotesCard';
 
 export function ScratchNotesCard({ notes }: { notes: string }): ReactElement | null {
   if (notes.trim() === '') return null;
-  return (
-    <Card title="Scratch notes">
-      <AppText variant="small" selectable>
-        {notes}
-      </AppText>
-    </Card>
-  );
+  return <NotesCard title="Scratch notes" notes={notes} />;
 }

@@ -1,10 +1,9 @@
 import { type ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Column } from '@/components/Layout';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
+import { PageHeading } from '@/components/PageHeading';
 import { ProgressRow } from '@/components/ProgressRow';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useCanAccess } from '@/contexts/PremiumContext';
@@ -52,15 +51,11 @@ export function LessonListScreen({ navigation, route }: ScreenProps<'Lessons'>):
   const totalMinutes = sumBy(lessons, (lesson) => lesson.readingMinutes);
   return (
     <ScrollScreen gap="lg" header={<ScreenHeader />} footer={<ContinueButton module={module} />}>
-      <Column gap="sm">
-        <AppText variant="label" color="secondary">
-          {joinDetails(`Module ${module.order}`, formatMinutes(totalMinutes))}
-        </AppText>
-        <AppText variant="display" role="heading">
-          {module.title}
-        </AppText>
-        <AppText color="secondary">{module.summary}</AppText>
-      </Column>
+      <PageHeading
+        label={joinDetails(`Module ${module.order}`, formatMinutes(totalMinutes))}
+        title={module.title}
+        summary={module.summary}
+      />
       <ProgressRow
         label="Module progress"
         progress={progress}

@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { type NativeScrollEvent, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Column } from '@/components/Layout';
 import { MarkdownText } from '@/components/MarkdownText';
+import { PageHeading } from '@/components/PageHeading';
 import { ProgressBar } from '@/components/ProgressBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { type ModuleStatus } from '@/domain/lessons/curriculumProgress';
@@ -40,14 +39,11 @@ export function LessonReader({
       footer={<LessonActions lesson={lesson} nextLesson={nextLesson} />}
       onScroll={(event) => setReadingProgress(getScrollProgress(event.nativeEvent))}
     >
-      <Column gap="sm" style={styles.heading}>
-        <AppText variant="label" color="secondary">
-          {formatLessonCaption(lesson, module)}
-        </AppText>
-        <AppText variant="display" role="heading">
-          {lesson.title}
-        </AppText>
-      </Column>
+      <PageHeading
+        label={formatLessonCaption(lesson, module)}
+        title={lesson.title}
+        style={styles.heading}
+      />
       <MarkdownText>{lesson.body}</MarkdownText>
       <LessonQuestions questionIds={lesson.questionIds} />
     </ScrollScreen>

@@ -1,8 +1,7 @@
 import { type ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import { EmptyCard } from '@/components/EmptyCard';
+import { NotesCard } from '@/components/NotesCard';
 import { Section } from '@/components/Section';
 import { type PipelineEntry } from '@/domain/pipeline/pipelineEntry';
 import { useRootNavigation } from '@/navigation/routes';
@@ -20,11 +19,7 @@ export function EntryNotes({ entry }: { entry: PipelineEntry }): ReactElement {
       }}
     >
       {hasNotes ? (
-        <Card>
-          <AppText variant="small" selectable>
-            {entry.notes}
-          </AppText>
-        </Card>
+        <NotesCard notes={entry.notes} />
       ) : (
         <EmptyCard
           icon="document-text-outline"

@@ -2,7 +2,6 @@ import { type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { HeroCard } from '@/components/HeroCard';
-import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { getEntryFilter } from '@/domain/contacts/contactSummary';
@@ -22,8 +21,8 @@ import { EmployerContacts } from '../contacts/EmployerContacts';
 import { EntryEvents } from '../events/EntryEvents';
 import { FirmHeading } from '../firms/FirmHeading';
 import { RecordFallback } from '../shared/RecordFallback';
+import { RecordHeader } from '../shared/RecordHeader';
 import { RemindersBanner } from '../shared/RemindersBanner';
-import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function EntryScreen({ route, navigation }: ScreenProps<'Entry'>): ReactElement {
   const { entryId } = route.params;
@@ -37,15 +36,9 @@ export function EntryScreen({ route, navigation }: ScreenProps<'Entry'>): ReactE
   return (
     <ScrollScreen
       header={
-        <ScreenHeader
+        <RecordHeader
           title="Pipeline"
-          trailing={
-            <IconButton
-              icon="create-outline"
-              label="Edit"
-              onPress={() => navigation.navigate('EditEntry', { entryId })}
-            />
-          }
+          onEdit={() => navigation.navigate('EditEntry', { entryId })}
         />
       }
       footer={<EntryActions entry={entry} />}

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Banner, type BannerProps } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Column, Row } from '@/components/Layout';
+import { Row } from '@/components/Layout';
+import { PageHeading } from '@/components/PageHeading';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { TextButton } from '@/components/TextButton';
 import { formatPlanPrice, type PlanId } from '@/domain/premium/plan';
@@ -94,14 +95,7 @@ export function Paywall(): ReactElement {
         </>
       }
     >
-      <Column gap="xs">
-        <AppText variant="label" color="secondary">
-          Hurdle Premium
-        </AppText>
-        <AppText variant="display" role="heading">
-          Be ready the night the calls start
-        </AppText>
-      </Column>
+      <PageHeading gap="xs" label="Hurdle Premium" title="Be ready the night the calls start" />
       <PremiumBenefits />
       <PlanPicker
         status={plansStatus}
