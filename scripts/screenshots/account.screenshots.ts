@@ -1,6 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
 import { captureScreen } from './captureScreen';
+import { scrollToHeading } from './scrollToHeading';
 import {
   createAccount,
   createEmail,
@@ -15,9 +16,7 @@ test.describe.configure({ timeout: 300_000 });
 
 async function captureDataSection(page: Page, name: string): Promise<void> {
   await emulatePhone(page, SMALL_PHONE);
-  await page
-    .getByRole('heading', { name: 'Your data' })
-    .evaluate((heading) => heading.scrollIntoView());
+  await scrollToHeading(page, 'Your data');
   await captureScreen(page, name);
 }
 

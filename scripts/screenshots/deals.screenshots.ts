@@ -1,6 +1,7 @@
 import { test } from '@playwright/test';
 
 import { captureScreen } from './captureScreen';
+import { scrollToHeading } from './scrollToHeading';
 import { emulatePhone, SMALL_PHONE } from '../preview/emulatePhone';
 import { clickButton, fillField, openPreview } from '../preview/previewPage';
 
@@ -32,9 +33,7 @@ for (const data of ['empty', 'usual'] as const) {
     await page.getByRole('heading', { name: 'Readiness' }).waitFor();
     // The small phone needs the larger scroll offset, which a resize can only reduce.
     await emulatePhone(page, SMALL_PHONE);
-    await page
-      .getByRole('heading', { name: 'My deals' })
-      .evaluate((heading) => heading.scrollIntoView());
+    await scrollToHeading(page, 'My deals');
     await captureScreen(page, `deals-section-${data}`);
   });
 }

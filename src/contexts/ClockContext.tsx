@@ -1,8 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactElement } from 'react';
 
 import { type CalendarDay, toCalendarDay } from '@/domain/dates/calendarDay';
-import { useLifecycleEvent } from '@/hooks/useLifecycleEvent';
+import { useClock } from '@/hooks/useClock';
 
 import { createRequiredContext } from './createRequiredContext';
 
@@ -12,14 +12,7 @@ export { useCurrentTime, useToday };
 
 /** Provides the time and the local day. Both update each minute and on return to the foreground. */
 export function ClockProvider({ children }: PropsWithChildren): ReactElement {
-  const [now, setNow] = useState(Date.now);
-
-  useLifecycleEvent('foreground', () => setNow(Date.now()));
-  useEffect(() => {
-    const delay = millisecondsInMinute - (Date.now() % millisecondsInMinute);
-    const timer = setTimeout(() => setNow(Date.now()), delay);
-    return () => clearTimeout(timer);
-  }, [now]);
+  const now = useClock(millisecondsInMinute);
 
   return (
     <TimeContext value={now}>

@@ -1,6 +1,4 @@
-import { useEffect, useState } from 'react';
-
-import { useLifecycleEvent } from './useLifecycleEvent';
+import { useClock } from './useClock';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -9,14 +7,5 @@ const TICK_INTERVAL_MS = 1000;
  * own component, so that a tick re-renders nothing else.
  */
 export function useSecondClock(startedAt: number): number {
-  const [now, setNow] = useState(Date.now);
-
-  useLifecycleEvent('foreground', () => setNow(Date.now()));
-  useEffect(() => {
-    const delay = TICK_INTERVAL_MS - ((Date.now() - startedAt) % TICK_INTERVAL_MS);
-    const timer = setTimeout(() => setNow(Date.now()), delay);
-    return () => clearTimeout(timer);
-  }, [now, startedAt]);
-
-  return now;
+  return useClock(TICK_INTERVAL_MS, startedAt);
 }

@@ -18,9 +18,15 @@ import {
 } from '@/domain/cases/checkCaseAnswers';
 
 import { CheckSummary } from './CheckSummary';
+import { buildDiscardRequest } from '../shared/buildDiscardRequest';
 import { FormNumberField } from '../shared/FormNumberField';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useLeaveConfirmation } from '../shared/useLeaveConfirmation';
+
+const DISCARD_REQUEST = buildDiscardRequest({
+  title: 'Discard your figures?',
+  message: "They aren't saved when you leave this screen.",
+});
 
 const STATUS_BADGES: Record<AnswerCheck['status'], BadgeProps | null> = {
   correct: { label: 'Correct', tone: 'success', icon: 'checkmark' },
@@ -40,15 +46,11 @@ export function CaseCheckForm({ answerKey }: { answerKey: AnswerKey }): ReactEle
 
   const isEdited = ({ id }: { id: keyof AnswerKey }): boolean => texts[id] !== checkedTexts[id];
   const hasEdits = ANSWER_FIELDS.some(isEdited);
-  const hasMiss = checks.some(({ status }) => status === 'tooHigh' || status === 'tooLow');
+  const hasIncorrectAnswer = checks.some(
+    ({ status }) => status === 'tooHigh' || status === 'tooLow',
+  );
 
-  useLeaveConfirmation(hasEdits || hasMiss, {
-    title: 'Discard your figures?',
-    message: "They aren't saved when you leave this screen.",
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-  });
+  useLeaveConfirmation(hasEdits || hasIncorrectAnswer, DISCARD_REQUEST);
 
   function checkAnswers(answers: CaseAnswers): void {
     Keyboard.dismiss();

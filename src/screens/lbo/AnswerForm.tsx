@@ -6,7 +6,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { ScrollScreen } from '@/components/ScrollScreen';
-import { type ConfirmationRequest, useDialog } from '@/contexts/DialogContext';
+import { useDialog } from '@/contexts/DialogContext';
 import { formatTimer } from '@/domain/dates/formatDuration';
 import { SKIPPED_ANSWERS } from '@/domain/lbo/attempts/answerParts';
 import { createAnswerFormSchema } from '@/domain/lbo/attempts/formSchemas';
@@ -18,17 +18,15 @@ import { formatCount } from '@/domain/text/formatCount';
 import { useSaveLboAnswers } from '@/hooks/useLboAttempts';
 
 import { ScratchNotesCard } from './ScratchNotesCard';
+import { buildDiscardRequest } from '../shared/buildDiscardRequest';
 import { FormNumberField } from '../shared/FormNumberField';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useLeaveConfirmation } from '../shared/useLeaveConfirmation';
 
-const DISCARD_REQUEST: ConfirmationRequest = {
+const DISCARD_REQUEST = buildDiscardRequest({
   title: 'Discard your answer?',
   message: "What you entered hasn't been checked.",
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
+});
 
 export function AnswerForm({ attempt }: { attempt: LboAttempt }): ReactElement {
   const saveAnswers = useSaveLboAnswers(attempt.id);

@@ -10,7 +10,7 @@ import { countSolvedLbos, findNextLbo, type LboProgress } from '@/domain/lbo/att
 import { joinDetails } from '@/domain/text/joinDetails';
 import { useRootNavigation } from '@/navigation/routes';
 
-import { formatTimeLimit } from './lboLabels';
+import { formatTimeLimit } from '../shared/formatTimeLimit';
 
 export function NextLboCard({
   progressList,
@@ -19,7 +19,7 @@ export function NextLboCard({
 }): ReactElement {
   const navigation = useRootNavigation();
   const canAccess = useCanAccess();
-  const next = findNextLbo(progressList.filter(({ paperLbo }) => canAccess(paperLbo)));
+  const nextProgress = findNextLbo(progressList.filter(({ paperLbo }) => canAccess(paperLbo)));
   const solvedCount = countSolvedLbos(progressList);
   const progressRow = solvedCount > 0 && (
     <ProgressRow
@@ -29,7 +29,7 @@ export function NextLboCard({
     />
   );
 
-  if (!next) {
+  if (!nextProgress) {
     return (
       <HeroCard>
         <Row>
@@ -44,7 +44,7 @@ export function NextLboCard({
     );
   }
 
-  const { paperLbo, runningAttempt } = next;
+  const { paperLbo, runningAttempt } = nextProgress;
   const label = runningAttempt ? 'Timer running' : 'Up next';
 
   function handlePress(): void {

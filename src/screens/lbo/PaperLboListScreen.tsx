@@ -12,8 +12,9 @@ import { useLboAttempts, useLboProgress } from '@/hooks/useLboAttempts';
 import { useRootNavigation } from '@/navigation/routes';
 
 import { AttemptHistory } from './AttemptHistory';
-import { formatTimeLimit, getAttemptBadge } from './lboLabels';
+import { getAttemptBadge } from './lboLabels';
 import { NextLboCard } from './NextLboCard';
+import { formatTimeLimit } from '../shared/formatTimeLimit';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
 function PaperLboRow({ progress }: { progress: LboProgress }): ReactElement {

@@ -12,18 +12,22 @@ import { type ScreenProps, useRootNavigation } from '@/navigation/routes';
 
 import { AttemptHistory } from './AttemptHistory';
 import { Countdown } from './Countdown';
-import { formatTimeLimit } from './lboLabels';
 import { AccessGate } from '../premium/AccessGate';
+import { formatTimeLimit } from '../shared/formatTimeLimit';
 import { RecordFallback } from '../shared/RecordFallback';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
-interface OverviewProps {
+interface PaperLboOverviewProps {
   progress: LboProgress;
   isVariant: boolean;
   onVariantChange: (isVariant: boolean) => void;
 }
 
-function Overview({ progress, isVariant, onVariantChange }: OverviewProps): ReactElement {
+function PaperLboOverview({
+  progress,
+  isVariant,
+  onVariantChange,
+}: PaperLboOverviewProps): ReactElement {
   const navigation = useRootNavigation();
   const startAttempt = useStartLboAttempt();
   const { paperLbo, attempts, runningAttempt, bestTimeSec } = progress;
@@ -97,7 +101,7 @@ export function PaperLboScreen({ route, navigation }: ScreenProps<'PaperLbo'>): 
 
   return (
     <AccessGate item={progress.paperLbo}>
-      <Overview
+      <PaperLboOverview
         progress={progress}
         isVariant={numbers === 'new'}
         onVariantChange={(isVariant) =>

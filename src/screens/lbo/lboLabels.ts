@@ -1,10 +1,6 @@
-import { secondsToMinutes } from 'date-fns/secondsToMinutes';
-
 import { type BadgeProps } from '@/components/Badge';
-import { formatMinutes } from '@/domain/dates/formatDuration';
 import { type LboAttempt } from '@/domain/lbo/attempts/lboAttempt';
 import { type AttemptStatus, getAttemptStatus } from '@/domain/lbo/attempts/lboProgress';
-import { type LboProblem } from '@/domain/lbo/lboProblem';
 
 export const STATUS_BADGES: Record<AttemptStatus, BadgeProps> = {
   running: { label: 'In progress', tone: 'info', icon: 'play' },
@@ -18,8 +14,4 @@ export const STATUS_BADGES: Record<AttemptStatus, BadgeProps> = {
 
 export function getAttemptBadge(attempt: LboAttempt): BadgeProps {
   return STATUS_BADGES[getAttemptStatus(attempt)];
-}
-
-export function formatTimeLimit({ timeLimitSec }: LboProblem): string {
-  return formatMinutes(secondsToMinutes(timeLimitSec));
 }

@@ -8,8 +8,14 @@ import { useDialog } from '@/contexts/DialogContext';
 import { type Mutation } from '@/hooks/useDatabaseMutation';
 import { useRootNavigation } from '@/navigation/routes';
 
+import { buildDiscardRequest } from './buildDiscardRequest';
 import { ScreenHeader } from './ScreenHeader';
 import { useLeaveConfirmation } from './useLeaveConfirmation';
+
+const DISCARD_REQUEST = buildDiscardRequest({
+  title: 'Discard your changes?',
+  message: "What you entered here hasn't been saved.",
+});
 
 export interface FormDeletion {
   label: string;
@@ -47,13 +53,7 @@ export function FormScreen<Values extends FieldValues, ParsedValues, Output>({
   const navigation = useRootNavigation();
   const { confirmAction } = useDialog();
   const { isDirty } = useFormState({ control: form.control });
-  const allowLeave = useLeaveConfirmation(isDirty, {
-    title: 'Discard your changes?',
-    message: "What you entered here hasn't been saved.",
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-  });
+  const allowLeave = useLeaveConfirmation(isDirty, DISCARD_REQUEST);
 
   async function saveValues(values: ParsedValues): Promise<void> {
     const result = await onSave(values);
