@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { type NoteEdit } from '@/domain/sync/rebaseEdit';
-import { mergeNotes } from '@/domain/text/mergeNotes';
 
+import { createNoteDraft } from './createNoteDraft';
 import { type Mutation } from './useDatabaseMutation';
 import { useLifecycleEvent } from './useLifecycleEvent';
 
@@ -19,51 +19,29 @@ interface AutosavedText {
  * Give the component a `key` if the record that it edits can change.
  */
 export function useAutosavedText(storedText: string, saveText: Mutation<NoteEdit>): AutosavedText {
-  const [draft, setDraft] = useState<string | null>(null);
+  const [draftText, setDraftText] = useState<string | null>(null);
+  const [draft] = useState(() => createNoteDraft(storedText, setDraftText));
   const [hasFailed, setHasFailed] = useState(false);
-  const unsavedTextRef = useRef<string | null>(null);
-  const originalTextRef = useRef(storedText);
-  const submittedTextsRef = useRef<string[]>([]);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   async function flushDraft(): Promise<void> {
     clearTimeout(timerRef.current);
     timerRef.current = undefined;
-    const text = unsavedTextRef.current;
-    if (text === null) return;
-    submittedTextsRef.current.push(text);
-    const original = originalTextRef.current;
-    originalTextRef.current = text;
-    const { isSaved } = await saveText({ original, text });
-    if (!isSaved) originalTextRef.current = original;
-    if (isSaved && unsavedTextRef.current === text) unsavedTextRef.current = null;
+    const isSaved = await draft.submitText(saveText);
     setHasFailed(!isSaved);
   }
 
-  // Stored text that this field did not submit came from a sync, and the draft must not erase it.
-  const handleStoredText = useEffectEvent((text: string) => {
-    const submittedIndex = submittedTextsRef.current.indexOf(text);
-    if (submittedIndex >= 0) {
-      submittedTextsRef.current.splice(0, submittedIndex + 1);
-      return;
-    }
-    originalTextRef.current = text;
-    const unsavedText = unsavedTextRef.current;
-    unsavedTextRef.current = unsavedText === null ? null : mergeNotes(text, unsavedText);
-    setDraft(unsavedTextRef.current);
-  });
-  useEffect(() => handleStoredText(storedText), [storedText]);
+  useEffect(() => draft.receiveStoredText(storedText), [draft, storedText]);
 
   const handleUnmount = useEffectEvent(flushDraft);
   useEffect(() => () => void handleUnmount(), []);
   useLifecycleEvent('background', flushDraft);
 
   return {
-    value: draft ?? storedText,
+    value: draftText ?? storedText,
     error: hasFailed ? "This isn't saved yet. Copy it before you leave this screen." : undefined,
     onChangeText(text) {
-      setDraft(text);
-      unsavedTextRef.current = text;
+      draft.setText(text);
       timerRef.current ??= setTimeout(flushDraft, SAVE_DELAY_MS);
     },
   };
