@@ -4,7 +4,7 @@ import { type FakeValues } from '@dev/fakes/fakeState';
 import { type DataSet } from '@dev/sampleData/loadDataSet';
 
 /** A Saturday morning in New York, so that sample data and dates look the same on every run. */
-export const PREVIEW_TIME = new Date('2027-01-09T10:00:00-05:00');
+const PREVIEW_TIME = new Date('2027-01-09T10:00:00-05:00');
 
 export interface PreviewOptions extends Partial<FakeValues> {
   data?: DataSet;

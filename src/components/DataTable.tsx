@@ -17,7 +17,7 @@ import { Row } from './Layout';
 /** The screen's margins and a card's padding and border. It sizes the render before the first layout. */
 const DEFAULT_INSET = 2 * (SCREEN_MARGIN + spacing.lg + 1);
 
-export interface DataTableRow {
+interface DataTableRow {
   cells: readonly string[];
   /** Draws the row in bold, as a total. */
   isEmphasized?: boolean;

@@ -13,14 +13,9 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
-  autoCapitalize?: 'none' | 'words';
 }
 
-export function SearchField({
-  label,
-  autoCapitalize = 'none',
-  ...inputProps
-}: SearchFieldProps): ReactElement {
+export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
   const styles = useInputStyles();
   const colors = useColors();
 
@@ -31,7 +26,7 @@ export function SearchField({
         role="searchbox"
         aria-label={label}
         placeholderTextColor={colors.secondaryText}
-        autoCapitalize={autoCapitalize}
+        autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"

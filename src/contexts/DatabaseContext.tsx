@@ -23,7 +23,7 @@ export const RESOURCES = [
 ] as const;
 export type Resource = (typeof RESOURCES)[number];
 
-export interface DataChange {
+interface DataChange {
   resources: readonly Resource[];
   origin: 'local' | 'sync';
 }

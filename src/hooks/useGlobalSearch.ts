@@ -13,7 +13,7 @@ import { useSearch } from './useSearch';
 
 const NO_CONTACTS: ContactSummary[] = [];
 
-export interface SearchMatches {
+interface SearchMatches {
   lessons: readonly Lesson[];
   questions: readonly Question[];
   cards: readonly Card[];

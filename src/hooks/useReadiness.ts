@@ -8,7 +8,7 @@ import { type QuestionSelectionInputs } from '@/domain/readiness/selectQuestions
 
 import { useQuestionStatuses } from './useQuestions';
 
-export interface Readiness extends QuestionSelectionInputs {
+interface Readiness extends QuestionSelectionInputs {
   categories: CategoryReadiness[];
 }
 
