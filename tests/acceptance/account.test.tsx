@@ -16,7 +16,7 @@ function pushEntryFromOtherDevice(cloud: MemoryCloud) {
 }
 
 describe('airplane mode', () => {
-  it('counts five reviews, and says so on Sync now', async () => {
+  it('counts five reviews, then reports being offline on Sync now', async () => {
     await renderAppWithCloud({ path: 'flashcards/review', fakes: { network: 'offline' } });
 
     for (let reviewCount = 0; reviewCount < 5; reviewCount += 1) {
@@ -31,7 +31,7 @@ describe('airplane mode', () => {
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
   });
 
-  it('says so on Sync now while signed out', async () => {
+  it('reports being offline on Sync now while signed out', async () => {
     await renderAppWithCloud({ account: 'none', fakes: { network: 'offline' } });
 
     await pressButton(/^Sync now/);

@@ -44,14 +44,18 @@ it('searches contacts without regard to apostrophes', async () => {
   );
 });
 
-it('filters contacts by firm and shows the date of the last outreach', async () => {
-  await renderApp({
-    path: 'contacts',
-    contacts: [SAM_AT_KKR, PAT_AT_TPG],
-    outreach: [buildOutreach()],
-  });
+it('filters contacts by firm', async () => {
+  await renderApp({ path: 'contacts', contacts: [SAM_AT_KKR, PAT_AT_TPG] });
 
   await pressRadio('KKR');
+
+  expect(screen.getByRole('button', { name: /^(Sam|Pat)/ })).toHaveAccessibleName(
+    'Sam Sample, KKR',
+  );
+});
+
+it("shows the date of a contact's last outreach", async () => {
+  await renderApp({ path: 'contacts', contacts: [SAM_AT_KKR], outreach: [buildOutreach()] });
 
   expect(screen.getByRole('button', { name: /^(Sam|Pat)/ })).toHaveAccessibleName(
     'Sam Sample, KKR, Jan 6',

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createCompletedLessonsSeed } from '@tests/support/createCompletedLessonsSeed';
 import { pressButton } from '@tests/support/interactions';
 import { renderApp } from '@tests/support/renderApp';
-import { seedCompletedLessons } from '@tests/support/seedCompletedLessons';
 
 const FIRST_LESSON_PATH = 'lessons/lesson-resume-walkthrough';
 const LAST_FREE_LESSON_PATH = 'lessons/lesson-behavioral-stories';
@@ -24,7 +24,7 @@ describe('the free module', () => {
   });
 
   it('undoes a completion', async () => {
-    await renderApp({ path: FIRST_LESSON_PATH, seed: seedCompletedLessons(2) });
+    await renderApp({ path: FIRST_LESSON_PATH, seed: createCompletedLessonsSeed(2) });
 
     await pressButton('Done · Undo');
     await pressButton('Back');
@@ -48,7 +48,7 @@ describe('module 2 without Premium', () => {
   }
 
   it('shows the Paywall from the continue card', async () => {
-    await renderApp({ seed: seedCompletedLessons(4) });
+    await renderApp({ seed: createCompletedLessonsSeed(4) });
 
     await pressButton(`Up next · Module 2, ${FIRST_LOCKED_TITLE}, Unlock with Premium`);
 

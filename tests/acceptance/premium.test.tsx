@@ -5,7 +5,7 @@ import { parseTime } from '@tests/support/builders';
 import { doubleTapButton, pressButton, pressRadio } from '@tests/support/interactions';
 import { advanceTimers, renderApp } from '@tests/support/renderApp';
 
-const FREE_PLAN = "You're on the free plan";
+const FREE_PLAN_TEXT = "You're on the free plan";
 
 async function openPaywall(fakes: Partial<FakeValues> = {}) {
   const app = await renderApp({ path: 'me', fakes });
@@ -136,13 +136,13 @@ describe('a cached entitlement that expired on January 6 at noon', () => {
 
     await advanceTimers(60_000);
 
-    expect(screen.getByText(FREE_PLAN)).toBeOnTheScreen();
+    expect(screen.getByText(FREE_PLAN_TEXT)).toBeOnTheScreen();
   });
 
   it('ends within the grace period when the store reports it expired', async () => {
     await renderApp({ path: 'me', deviceSettings, fakes: { entitlement: 'expired' } });
 
-    expect(screen.getByText(FREE_PLAN)).toBeOnTheScreen();
+    expect(screen.getByText(FREE_PLAN_TEXT)).toBeOnTheScreen();
   });
 });
 

@@ -8,7 +8,7 @@ import {
   LOCKED_QUESTION,
   rateQuestion,
   RESUME_QUESTION,
-  seedQuestionProgress,
+  createQuestionProgressSeed,
   selectStatusFilter,
 } from '@tests/support/questions';
 import { advanceTimers, renderApp } from '@tests/support/renderApp';
@@ -93,7 +93,7 @@ describe('a free user', () => {
   it('gets the Paywall from a bookmark on a locked question', async () => {
     await renderApp({
       path: 'questions',
-      seed: seedQuestionProgress({ id: LOCKED_QUESTION.id, bookmarked: true }),
+      seed: createQuestionProgressSeed({ id: LOCKED_QUESTION.id, bookmarked: true }),
     });
 
     await selectStatusFilter('Bookmarked');
@@ -156,7 +156,7 @@ describe('the question list', () => {
   it('gives the next question of its filter after a rating removes the current one', async () => {
     await renderApp({
       path: 'questions',
-      seed: seedQuestionProgress(
+      seed: createQuestionProgressSeed(
         { id: RESUME_QUESTION.id, rating: 'weak' },
         { id: LAST_FREE_QUESTION.id, rating: 'weak' },
       ),

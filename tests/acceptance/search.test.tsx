@@ -5,7 +5,7 @@ import { buildContact } from '@tests/support/builders';
 import { enterText, pressButton } from '@tests/support/interactions';
 import { renderApp } from '@tests/support/renderApp';
 
-const FIELD = 'Search everything';
+const SEARCH_LABEL = 'Search everything';
 
 /** Content in which the word "zebra" appears only in the locked text of each kind. */
 function buildContentWithLockedWord() {
@@ -39,7 +39,7 @@ it('groups the matches by kind, from Learn', async () => {
   });
 
   await pressButton('Search');
-  await enterText(FIELD, 'credit');
+  await enterText(SEARCH_LABEL, 'credit');
 
   expect(listGroupTitles()).toEqual(['Firms', 'Contacts', 'Lessons', 'Questions', 'Flashcards']);
 });
@@ -47,7 +47,7 @@ it('groups the matches by kind, from Learn', async () => {
 it('opens a matching card', async () => {
   await renderApp({ path: 'search' });
 
-  await enterText(FIELD, 'What IRR is a 2.0x return over five years');
+  await enterText(SEARCH_LABEL, 'What IRR is a 2.0x return over five years');
   await pressButton(/^What IRR is a 2.0x return over five years/);
   await pressButton('Show answer');
 
@@ -60,7 +60,7 @@ it('does not match locked text for a free candidate', async () => {
     serviceOverrides: { bundledContent: buildContentWithLockedWord() },
   });
 
-  await enterText(FIELD, 'zebra');
+  await enterText(SEARCH_LABEL, 'zebra');
 
   expect(screen.getByText('Nothing matches “zebra”.')).toBeOnTheScreen();
 });
@@ -72,7 +72,7 @@ it('matches the same text with Premium', async () => {
     serviceOverrides: { bundledContent: buildContentWithLockedWord() },
   });
 
-  await enterText(FIELD, 'zebra');
+  await enterText(SEARCH_LABEL, 'zebra');
 
   expect(listGroupTitles()).toEqual(['Lessons', 'Questions', 'Flashcards']);
 });

@@ -27,7 +27,7 @@ export const LOCKED_QUESTION = {
 };
 
 /** Returns a `seed` for `renderApp` that stores ratings and bookmarks. */
-export function seedQuestionProgress(...changes: QuestionProgressChange[]) {
+export function createQuestionProgressSeed(...changes: QuestionProgressChange[]) {
   return async (context: WriteContext) => {
     for (const change of changes) await updateQuestionProgress(context, change);
   };

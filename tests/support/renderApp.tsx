@@ -12,7 +12,7 @@ import { type SeedRecords, seedDatabase } from './seedDatabase';
 /** Longer than a screen transition, and than the delay of an autosave. */
 const IDLE_DURATION_MS = 600;
 
-interface RenderOptions extends LaunchOptions, SeedRecords {
+export interface RenderOptions extends LaunchOptions, SeedRecords {
   now?: number;
   fakes?: Partial<FakeValues>;
   serviceOverrides?: Partial<Services>;
@@ -75,5 +75,3 @@ export async function renderApp({
     },
   };
 }
-
-export type TestApp = Awaited<ReturnType<typeof renderApp>>;

@@ -2,14 +2,13 @@ import { saveDeal } from '@/database/repositories/dealRepository';
 import { startSession, updateSyncState } from '@/database/repositories/syncStateRepository';
 import { EMPTY_DEAL_VALUES } from '@/domain/deals/deal';
 
-import { createMemoryCloud, type MemoryCloud, PASSWORD } from './createMemoryCloud';
+import { createMemoryCloud, PASSWORD } from './createMemoryCloud';
 import { enterText } from './interactions';
-import { renderApp } from './renderApp';
+import { renderApp, type RenderOptions } from './renderApp';
 
 export const EMAIL = 'ann@example.com';
 
-type Options = Omit<NonNullable<Parameters<typeof renderApp>[0]>, 'seed' | 'serviceOverrides'> & {
-  cloud?: MemoryCloud;
+type CloudRenderOptions = Omit<RenderOptions, 'seed' | 'serviceOverrides'> & {
   /** `signedOut` is a device that has signed out of `EMAIL` and kept its data. */
   account?: 'signedIn' | 'signedOut' | 'none';
   dealName?: string;
@@ -17,11 +16,11 @@ type Options = Omit<NonNullable<Parameters<typeof renderApp>[0]>, 'seed' | 'serv
 
 /** Launches the app on Me, signed in as `EMAIL`, unless the options say otherwise. */
 export async function renderAppWithCloud({
-  cloud = createMemoryCloud(),
   account = 'signedIn',
   dealName,
   ...options
-}: Options = {}) {
+}: CloudRenderOptions = {}) {
+  const cloud = createMemoryCloud();
   const loadCloud = jest.fn(async () => cloud);
   const app = await renderApp({
     path: 'me',

@@ -24,12 +24,20 @@ function publishContent({ contentDocuments }: MemoryCloud) {
   contentDocuments.set(RELEASE_PATH, { version: 77, chunkCount: chunks.length });
 }
 
-it('swaps in a newer version on request, and keeps it after a restart', async () => {
-  const { cloud, restartApp } = await renderAppWithCloud({ path: 'about' });
+it('applies a newer version on request', async () => {
+  const { cloud } = await renderAppWithCloud({ path: 'about' });
   publishContent(cloud);
 
   await pressButton(/^Check for new content/);
+
   expect(screen.getByText('77')).toBeOnTheScreen();
+});
+
+it('keeps a downloaded version after a restart', async () => {
+  const { cloud, restartApp } = await renderAppWithCloud({ path: 'about' });
+  publishContent(cloud);
+  await pressButton(/^Check for new content/);
+
   await restartApp();
 
   expect(screen.getByText('77')).toBeOnTheScreen();

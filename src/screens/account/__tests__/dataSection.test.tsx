@@ -17,11 +17,20 @@ describe('sync', () => {
     expect(cloud.listDocumentIds(EMAIL)).toEqual(['entry_firm-kkr']);
   });
 
-  it('explains a failure, and retries by itself', async () => {
+  it('explains a failure', async () => {
+    const { cloud } = await renderAppWithCloud();
+    cloud.failRequests('unreachable');
+
+    await pressButton(/^Sync now/);
+
+    expect(screen.getByText("Hurdle can't reach the server right now.")).toBeOnTheScreen();
+  });
+
+  it('retries automatically after a failure', async () => {
     const { cloud } = await renderAppWithCloud();
     cloud.failRequests('unreachable');
     await pressButton(/^Sync now/);
-    expect(screen.getByText("Hurdle can't reach the server right now.")).toBeOnTheScreen();
+    expect(screen.getByText('Failed')).toBeOnTheScreen();
 
     cloud.failRequests(null);
     await advanceTimers(5000);

@@ -12,7 +12,7 @@ import {
 } from '@tests/support/interactions';
 import { renderImport } from '@tests/support/renderImport';
 
-const TRACKER = buildPickedFile('Name,Firm,School\nSam Sample,KKR,Wharton\nPat Lee,TPG,');
+const TRACKER_FILE = buildPickedFile('Name,Firm,School\nSam Sample,KKR,Wharton\nPat Lee,TPG,');
 
 describe('choosing a file', () => {
   it('stays on the introduction when the picker is canceled', async () => {
@@ -27,13 +27,13 @@ describe('choosing a file', () => {
     ["This file isn't UTF-8 text", { readBytes: async () => Uint8Array.of(0x5a, 0xeb, 0x20) }],
     ["Couldn't open that file", { readBytes: () => Promise.reject(new Error('ENOENT')) }],
   ])('says "%s"', async (expectedTitle, fields) => {
-    await renderImport({ ...TRACKER, ...fields });
+    await renderImport({ ...TRACKER_FILE, ...fields });
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
   it('replaces the preview when another file is chosen', async () => {
-    const { fileSystem } = await renderImport(TRACKER);
+    const { fileSystem } = await renderImport(TRACKER_FILE);
     fileSystem.pickFile.mockResolvedValue(buildPickedFile('Firm\nKKR'));
 
     await pressButton(/^tracker\.csv/);
@@ -44,14 +44,14 @@ describe('choosing a file', () => {
 
 describe('the column mapping', () => {
   it('names a column that is left out', async () => {
-    await renderImport(TRACKER);
+    await renderImport(TRACKER_FILE);
 
     expect(screen.getByText('1 column left out')).toBeOnTheScreen();
     expect(screen.getByText('School')).toBeOnTheScreen();
   });
 
   it('adds the columns that were left out to the notes', async () => {
-    const { database } = await renderImport(TRACKER);
+    const { database } = await renderImport(TRACKER_FILE);
 
     await pressButton('Add to notes');
     await pressButton('Import 2 contacts');
@@ -63,7 +63,7 @@ describe('the column mapping', () => {
   });
 
   it('imports a column as the chosen field', async () => {
-    const { database } = await renderImport(TRACKER);
+    const { database } = await renderImport(TRACKER_FILE);
 
     await pressButton(/^Columns/);
     await pressButton('School, Wharton, Left out');
@@ -83,7 +83,7 @@ describe('the column mapping', () => {
   });
 
   it('reads the same file as a pipeline on request', async () => {
-    await renderImport(TRACKER);
+    await renderImport(TRACKER_FILE);
 
     await pressTab('Pipeline');
 
@@ -93,7 +93,7 @@ describe('the column mapping', () => {
 
 describe('confirming', () => {
   it('imports a duplicate that the candidate selects', async () => {
-    await renderImport(TRACKER, { contacts: [buildContact({ company: 'KKR' })] });
+    await renderImport(TRACKER_FILE, { contacts: [buildContact({ company: 'KKR' })] });
 
     await pressRadio('Duplicates · 1');
     await pressCheckbox(/^Sam Sample/);
@@ -103,7 +103,7 @@ describe('confirming', () => {
   });
 
   it('has nothing to import after Select none', async () => {
-    await renderImport(TRACKER);
+    await renderImport(TRACKER_FILE);
 
     await pressButton('Select none');
 
@@ -111,7 +111,7 @@ describe('confirming', () => {
   });
 
   it('imports once on a double tap', async () => {
-    const { database } = await renderImport(TRACKER);
+    const { database } = await renderImport(TRACKER_FILE);
 
     await doubleTapButton('Import 2 contacts');
 
@@ -119,7 +119,7 @@ describe('confirming', () => {
   });
 
   it('keeps the selection after a failed write', async () => {
-    const { setFakes } = await renderImport(TRACKER);
+    const { setFakes } = await renderImport(TRACKER_FILE);
     await pressCheckbox(/^Pat Lee/);
     await setFakes({ storage: 'writeFailure' });
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createCompletedLessonsSeed } from '@tests/support/createCompletedLessonsSeed';
 import { doubleTapButton, pressButton } from '@tests/support/interactions';
 import { renderApp } from '@tests/support/renderApp';
-import { seedCompletedLessons } from '@tests/support/seedCompletedLessons';
 
 const FIRST_LESSON_PATH = 'lessons/lesson-resume-walkthrough';
 
@@ -16,7 +16,7 @@ describe('Learn', () => {
   });
 
   it('offers the next lesson of a module in progress', async () => {
-    await renderApp({ fakes: { entitlement: 'active' }, seed: seedCompletedLessons(7) });
+    await renderApp({ fakes: { entitlement: 'active' }, seed: createCompletedLessonsSeed(7) });
 
     expect(
       screen.getByRole('button', { name: /^Continue · Module 2, Sources and uses, Lesson 4 of 6/ }),
@@ -24,7 +24,7 @@ describe('Learn', () => {
   });
 
   it('leads to Practice when every lesson is complete', async () => {
-    await renderApp({ seed: seedCompletedLessons(37) });
+    await renderApp({ seed: createCompletedLessonsSeed(37) });
 
     await pressButton(/^Curriculum complete/);
 
@@ -32,7 +32,7 @@ describe('Learn', () => {
   });
 
   it('keeps progress on locked lessons after Premium ends', async () => {
-    await renderApp({ fakes: { entitlement: 'expired' }, seed: seedCompletedLessons(7) });
+    await renderApp({ fakes: { entitlement: 'expired' }, seed: createCompletedLessonsSeed(7) });
 
     expect(
       screen.getByRole('button', { name: 'LBO fundamentals, 3 of 6 done, Premium' }),

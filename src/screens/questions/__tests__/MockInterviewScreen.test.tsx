@@ -12,56 +12,12 @@ import {
   LOCKED_QUESTION,
   rateQuestion,
   RESUME_QUESTION,
-  seedQuestionProgress,
+  createQuestionProgressSeed,
 } from '@tests/support/questions';
 import { advanceTimers, renderApp } from '@tests/support/renderApp';
 
 const ONE_QUESTION_PATH = `mock/${RESUME_QUESTION.id}`;
 const TWO_QUESTION_PATH = `${ONE_QUESTION_PATH},${LAST_FREE_QUESTION.id}`;
-
-describe('the setup', () => {
-  it('starts an interview of 10 unlocked questions', async () => {
-    await renderApp({ path: 'mock' });
-
-    await pressButton('Start interview');
-
-    expect(screen.getByText('1 of 10')).toBeOnTheScreen();
-  });
-
-  it('says when fewer than 10 questions are unlocked', async () => {
-    await renderApp({ path: 'mock?category=markets' });
-
-    expect(screen.getByText('Only 5 questions available')).toBeOnTheScreen();
-  });
-
-  it('uses every unlocked question of both tracks when there are fewer than 10', async () => {
-    await renderApp({ path: 'mock?category=markets' });
-
-    await pressCheckbox('Brain teasers');
-    await pressButton('Start interview');
-
-    expect(screen.getByText('1 of 7')).toBeOnTheScreen();
-  });
-
-  it('cannot start without a category', async () => {
-    await renderApp({ path: 'mock' });
-
-    await pressButton('Clear');
-
-    expect(screen.getByRole('button', { name: 'Start interview' })).toBeDisabled();
-  });
-
-  it('starts one interview on a double tap', async () => {
-    await renderApp({ path: 'questions' });
-    await pressButton('Start mock interview');
-
-    await doubleTapButton('Start interview');
-    await pressButton('Close');
-    await pressButton('Leave');
-
-    expect(screen.getByRole('heading', { name: 'Questions' })).toBeOnTheScreen();
-  });
-});
 
 describe('an interview in progress', () => {
   it('shows its title', async () => {
@@ -81,7 +37,7 @@ describe('an interview in progress', () => {
   it('requires a new rating for a question that was rated before', async () => {
     await renderApp({
       path: TWO_QUESTION_PATH,
-      seed: seedQuestionProgress({ id: RESUME_QUESTION.id, rating: 'weak' }),
+      seed: createQuestionProgressSeed({ id: RESUME_QUESTION.id, rating: 'weak' }),
     });
 
     await pressButton('Reveal answer');

@@ -7,7 +7,7 @@ import {
   LOCKED_QUESTION,
   rateQuestion,
   RESUME_QUESTION,
-  seedQuestionProgress,
+  createQuestionProgressSeed,
   selectStatusFilter,
 } from '@tests/support/questions';
 import { renderApp } from '@tests/support/renderApp';
@@ -30,7 +30,7 @@ describe('the filters', () => {
   it('leave out progress on an id that is not in the content', async () => {
     await renderApp({
       path: 'questions',
-      seed: seedQuestionProgress(
+      seed: createQuestionProgressSeed(
         { id: 'removed', rating: 'weak' },
         { id: RESUME_QUESTION.id, rating: 'weak' },
       ),
@@ -56,7 +56,9 @@ describe('the filters', () => {
     const questions = bundledContent.questions().filter(({ category }) => category === 'dcf');
     await renderApp({
       path: 'questions?category=dcf',
-      seed: seedQuestionProgress(...questions.map(({ id }) => ({ id, rating: 'ok' as const }))),
+      seed: createQuestionProgressSeed(
+        ...questions.map(({ id }) => ({ id, rating: 'ok' as const })),
+      ),
     });
 
     await selectStatusFilter('Unseen');
