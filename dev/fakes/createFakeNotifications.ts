@@ -6,7 +6,7 @@ import { type Notifications } from '@/services/notifications/Notifications';
 import { type FakeState } from './fakeState';
 
 interface FakeNotifications extends Notifications {
-  /** Removes and returns the reminders whose time has come, as the system does on delivery. */
+  /** Removes and returns the reminders that are due, as the system does on delivery. */
   deliverDueReminders: () => Reminder[];
   tapReminder: (link: RecordLink) => void;
 }

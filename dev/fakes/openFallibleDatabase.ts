@@ -2,7 +2,7 @@ import { type Database } from '@/database/Database';
 
 import { type FakeState, type FakeValues } from './fakeState';
 
-/** Wraps `database` so that opening, reading or writing fails while the `storage` state says so. */
+/** Wraps `database` so that opening, reading or writing fails in the matching `storage` state. */
 export async function openFallibleDatabase(
   database: Database,
   fakeState: FakeState,

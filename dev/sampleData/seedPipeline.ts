@@ -19,7 +19,7 @@ import { bundledContent } from '@/services/content/bundledContent';
 import { getSampleTime } from './getSampleTime';
 import { type SampleOptions, type SeedContext } from './SeedContext';
 
-/** As long as a name can be. */
+/** A firm name of the maximum length. */
 export const LONG_FIRM_NAME =
   'Example Ridge Lower Middle-Market Industrial Growth and Opportunities Partners X';
 

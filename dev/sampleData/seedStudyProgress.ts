@@ -11,11 +11,11 @@ import { type SeedContext } from './SeedContext';
 
 const STUDY_DAY_COUNT = 110;
 const STREAK_DAY_COUNT = 12;
-const REVIEWED_TODAY = 12;
+const TODAY_REVIEW_COUNT = 12;
 const COMPLETED_LESSON_COUNT = 7;
 
 function getReviewCount(daysAgo: number, { random }: SeedContext): number {
-  if (daysAgo === 0) return REVIEWED_TODAY;
+  if (daysAgo === 0) return TODAY_REVIEW_COUNT;
   const isSkipped = daysAgo === STREAK_DAY_COUNT || (daysAgo > STREAK_DAY_COUNT && random() < 0.35);
   return isSkipped ? 0 : 1 + Math.floor(random() * 22);
 }

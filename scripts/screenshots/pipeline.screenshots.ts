@@ -3,7 +3,7 @@ import { test } from '@playwright/test';
 import { captureScreen } from './captureScreen';
 import { clickButton, clickTab, fillField, openPreview } from '../preview/previewPage';
 
-const SAMPLE = { data: 'usual', notificationPermission: 'granted' } as const;
+const PREVIEW_OPTIONS = { data: 'usual', notificationPermission: 'granted' } as const;
 
 test('the first entry', async ({ page }) => {
   await openPreview(page, 'pipeline');
@@ -22,7 +22,7 @@ test('the first entry', async ({ page }) => {
 });
 
 test('the list and the board', async ({ page }) => {
-  await openPreview(page, 'pipeline', SAMPLE);
+  await openPreview(page, 'pipeline', PREVIEW_OPTIONS);
   await captureScreen(page, 'pipeline-list');
   await clickTab(page, 'Kanban');
   await page
@@ -40,7 +40,7 @@ test('large data', async ({ page }) => {
 });
 
 test('an entry', async ({ page }) => {
-  await openPreview(page, 'pipeline/firm-audax-private-equity', SAMPLE);
+  await openPreview(page, 'pipeline/firm-audax-private-equity', PREVIEW_OPTIONS);
   await captureScreen(page, 'entry');
   await page.getByRole('heading', { name: 'Research' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'entry-scrolled');
@@ -51,12 +51,15 @@ test('an entry', async ({ page }) => {
 });
 
 test('an entry with reminders denied', async ({ page }) => {
-  await openPreview(page, 'pipeline/firm-kkr', { ...SAMPLE, notificationPermission: 'denied' });
+  await openPreview(page, 'pipeline/firm-kkr', {
+    ...PREVIEW_OPTIONS,
+    notificationPermission: 'denied',
+  });
   await captureScreen(page, 'entry-reminders-off');
 });
 
 test('a closed entry', async ({ page }) => {
-  await openPreview(page, 'pipeline/firm-kkr', SAMPLE);
+  await openPreview(page, 'pipeline/firm-kkr', PREVIEW_OPTIONS);
   await clickButton(page, 'Move to stage');
   await clickButton(page, 'Rejected');
   await captureScreen(page, 'entry-closed');
@@ -65,6 +68,6 @@ test('a closed entry', async ({ page }) => {
 });
 
 test('an entry with a long name', async ({ page }) => {
-  await openPreview(page, 'pipeline/long-name', SAMPLE);
+  await openPreview(page, 'pipeline/long-name', PREVIEW_OPTIONS);
   await captureScreen(page, 'entry-long-name');
 });

@@ -66,7 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  // The padding gives back what the thicker border takes, so the text does not shift.
+  // The padding compensates for the thicker border, so the text does not shift.
   selected: {
     borderWidth: 2,
     borderColor: colors.text,

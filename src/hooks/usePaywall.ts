@@ -48,7 +48,7 @@ function usePlans(): Pick<Paywall, 'plansStatus' | 'plans' | 'reloadPlans'> {
 
 export function usePaywall(): Paywall {
   const { billing, network } = useServices();
-  const { applyStoreAnswer } = usePremium();
+  const { applyStoreResponse } = usePremium();
   const showToast = useToast();
   const [activeOperation, setActiveOperation] = useState<StoreOperation | null>(null);
   const [notice, setNotice] = useState<PaywallNotice | null>(null);
@@ -69,7 +69,7 @@ export function usePaywall(): Paywall {
 
   function unlockPremium(entitlement: Entitlement, message: string): Promise<void> {
     showToast(message, 'success');
-    return applyStoreAnswer(entitlement);
+    return applyStoreResponse(entitlement);
   }
 
   return {

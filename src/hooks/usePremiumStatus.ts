@@ -16,36 +16,36 @@ export interface PremiumStatus {
   isPremium: boolean;
   /** The expiry to display. It is null when it has passed or the store reports none. */
   activeUntil: number | null;
-  /** Records an answer from the store, such as the result of a purchase. */
-  applyStoreAnswer: (entitlement: Entitlement | null) => Promise<void>;
+  /** Records a response from the store, such as the result of a purchase. */
+  applyStoreResponse: (entitlement: Entitlement | null) => Promise<void>;
 }
 
-type StoreAnswer = Entitlement | null | 'unavailable';
+type StoreResponse = Entitlement | null | 'unavailable';
 
-/** Offline, a store answers from its own cache, which must neither end nor extend Premium. */
-async function fetchStoreAnswer(billing: Billing, network: Network): Promise<StoreAnswer> {
+/** Offline, a store responds from its own cache, which must neither end nor extend Premium. */
+async function fetchStoreResponse(billing: Billing, network: Network): Promise<StoreResponse> {
   if (!(await network.isOnline())) return 'unavailable';
   return billing.getEntitlement().catch(() => 'unavailable' as const);
 }
 
-/** The store's answer stands while it has one. Otherwise the cache holds for the grace period. */
+/** Uses the store's response if there is one, and otherwise the cache within its grace period. */
 export function usePremiumStatus(): PremiumStatus {
   const { billing, network } = useServices();
   const { database, publishChange } = useDatabase();
   const settings = useDeviceSettings();
   const now = useCurrentTime();
-  const [storeAnswer, setStoreAnswer] = useState<StoreAnswer>('unavailable');
+  const [storeResponse, setStoreResponse] = useState<StoreResponse>('unavailable');
   const latestRequestIdRef = useRef(0);
 
-  const applyStoreAnswer = useCallback(
+  const applyStoreResponse = useCallback(
     async (entitlement: Entitlement | null): Promise<void> => {
       latestRequestIdRef.current += 1;
-      setStoreAnswer(entitlement);
+      setStoreResponse(entitlement);
       try {
         await database.write((context) => cacheEntitlement(context, entitlement));
         await publishChange({ resources: ['deviceSettings'], origin: 'local' });
       } catch (error) {
-        // The answer still applies until the app closes, and the next check caches it again.
+        // The response still applies until the app closes, and the next check caches it again.
         console.error('Failed to cache the entitlement', error);
       }
     },
@@ -55,13 +55,13 @@ export function usePremiumStatus(): PremiumStatus {
   const checkEntitlement = useCallback(() => {
     latestRequestIdRef.current += 1;
     const requestId = latestRequestIdRef.current;
-    void fetchStoreAnswer(billing, network).then((answer) => {
-      // A later check, or a purchase that completed during this one, has the newer answer.
+    void fetchStoreResponse(billing, network).then((response) => {
+      // A later check, or a purchase that completed during this one, has the newer response.
       if (requestId !== latestRequestIdRef.current) return;
-      if (answer === 'unavailable') setStoreAnswer(answer);
-      else void applyStoreAnswer(answer);
+      if (response === 'unavailable') setStoreResponse(response);
+      else void applyStoreResponse(response);
     });
-  }, [applyStoreAnswer, billing, network]);
+  }, [applyStoreResponse, billing, network]);
 
   useEffect(() => {
     checkEntitlement();
@@ -71,7 +71,9 @@ export function usePremiumStatus(): PremiumStatus {
   useReconnect(checkEntitlement);
 
   const entitlement =
-    storeAnswer === 'unavailable' ? settings && getCachedEntitlement(settings, now) : storeAnswer;
+    storeResponse === 'unavailable'
+      ? settings && getCachedEntitlement(settings, now)
+      : storeResponse;
   const isPremium = Boolean(entitlement);
   const activeUntil =
     entitlement && !entitlement.isExpiryEstimated && entitlement.expiresAt > now
@@ -79,7 +81,7 @@ export function usePremiumStatus(): PremiumStatus {
       : null;
 
   return useMemo(
-    () => ({ isPremium, activeUntil, applyStoreAnswer }),
-    [isPremium, activeUntil, applyStoreAnswer],
+    () => ({ isPremium, activeUntil, applyStoreResponse }),
+    [isPremium, activeUntil, applyStoreResponse],
   );
 }

@@ -27,7 +27,7 @@ export function ContentUpdateRow(): ReactElement | null {
   const { isPending, failure, runRequest } = useCloudRequest();
   if (session === undefined) return null;
 
-  async function reportCheck(): Promise<void> {
+  async function runContentCheck(): Promise<void> {
     const isUpdated = await checkContent();
     showToast(isUpdated ? 'New content is ready.' : 'Your content is up to date.', 'success');
   }
@@ -48,7 +48,7 @@ export function ContentUpdateRow(): ReactElement | null {
       badge={failure ? { label: 'Retry', tone: 'danger' } : undefined}
       trailing={isPending && <RowSpinner />}
       trailingIcon={null}
-      onPress={() => runRequest(reportCheck)}
+      onPress={() => runRequest(runContentCheck)}
     />
   );
 }

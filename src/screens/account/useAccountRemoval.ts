@@ -50,7 +50,7 @@ export function useAccountRemoval(): AccountRemoval {
 
     if (isSessionFailure(failure)) {
       showToast(`${FAILURE_TITLES[operation]}. Sign in again first.`, 'danger');
-      // A sync meets the same failure, and ends the session.
+      // A sync fails for the same reason, and ends the session.
       await scheduler.syncNow();
       return;
     }
@@ -86,9 +86,9 @@ export function useAccountRemoval(): AccountRemoval {
   }
 
   async function reportSessionEnd(reason: FailureReason): Promise<void> {
-    const buttons = { cancelLabel: 'Keep data', isDestructive: true };
+    const buttonOptions = { cancelLabel: 'Keep data', isDestructive: true };
     const isRequested = await confirmAction({
-      ...buttons,
+      ...buttonOptions,
       title: "You've been signed out",
       message: `${FAILURE_MESSAGES[reason]} Your data is still on this phone.`,
       confirmLabel: 'Remove data',
@@ -96,7 +96,7 @@ export function useAccountRemoval(): AccountRemoval {
     if (!isRequested) return;
     // The first dialog opens unprompted, so a tap meant for the screen beneath can land on it.
     const isConfirmed = await confirmAction({
-      ...buttons,
+      ...buttonOptions,
       title: 'Remove your data?',
       message: describeRemoval(
         'This phone may hold the only copy.',

@@ -24,7 +24,7 @@ export function useFollowUpActions({ kind, id, name }: FollowUpTarget): FollowUp
   const pickTime = useDatePicker();
   const showToast = useToast();
 
-  async function askForTime(title: string): Promise<number | null> {
+  async function promptForTime(title: string): Promise<number | null> {
     const presets = listPresetTimes(now).map((preset) => ({
       ...preset,
       subtitle: `${formatLongDate(preset.value)}, ${formatTime(preset.value)}`,
@@ -45,7 +45,7 @@ export function useFollowUpActions({ kind, id, name }: FollowUpTarget): FollowUp
       if (isSaved) showToast('Follow-up done', 'success');
     },
     async chooseTime(title) {
-      const followUpAt = await askForTime(title);
+      const followUpAt = await promptForTime(title);
       if (followUpAt === null) return;
       if (followUpAt <= Date.now()) {
         showToast(PAST_TIME_MESSAGE, 'danger');

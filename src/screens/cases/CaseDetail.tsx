@@ -17,7 +17,7 @@ import { CASE_TAB_OPTIONS, type CaseTab, useCaseTabs } from './useCaseTabs';
 import { AutosavedNoteField } from '../shared/AutosavedNoteField';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
-/** The tabs that give the case away, and so ask first while the timer runs. */
+/** The tabs that reveal the solution, which require a confirmation while the timer runs. */
 const SOLUTION_TAB_PROMPTS: Partial<Record<CaseTab, string>> = {
   strongAnswer: 'Show the strong answer?',
   mistakes: 'Show the common mistakes?',

@@ -28,16 +28,16 @@ function ContactList({
 }): ReactElement {
   const now = useCurrentTime();
   const [query, setQuery] = useState('');
-  const [selectedCompany, setCompany] = useState<string | null>(null);
+  const [selectedCompany, setSelectedCompany] = useState<string | null>(null);
   const matches = useSearch(contacts, getContactSearchDocument, query);
-  // The filter lapses when the last contact at its firm is moved or deleted.
+  // The filter is ignored when the last contact at its firm is moved or deleted.
   const company = contacts.some((contact) => contact.company === selectedCompany)
     ? selectedCompany
     : null;
 
   function clearFilters(): void {
     setQuery('');
-    setCompany(null);
+    setSelectedCompany(null);
   }
 
   return (
@@ -51,7 +51,7 @@ function ContactList({
             value={query}
             onChangeText={setQuery}
           />
-          <CompanyFilter value={company} onChange={setCompany} />
+          <CompanyFilter value={company} onChange={setSelectedCompany} />
         </>
       }
     >

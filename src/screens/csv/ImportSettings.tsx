@@ -42,7 +42,8 @@ export function ImportSettings({
   const hasNameColumn = columns.some((column) => isNameField(column.field));
   const isMappingVisible = isMappingExpanded || !hasNameColumn;
   const omittedColumns = columns.filter(isOmittedColumn);
-  const location = preview.headerRowNumber > 1 ? ` below row ${preview.headerRowNumber}` : '';
+  const headerRowSuffix =
+    preview.headerRowNumber > 1 ? ` below row ${preview.headerRowNumber}` : '';
 
   function changeKind(newKind: ImportKind): void {
     if (newKind !== kind) onChange({ kind: newKind });
@@ -73,7 +74,7 @@ export function ImportSettings({
         <ListItem
           icon="document-text-outline"
           title={fileName}
-          subtitle={`${formatCount(preview.rows.length, 'row')}${location}`}
+          subtitle={`${formatCount(preview.rows.length, 'row')}${headerRowSuffix}`}
           maxLineCount={2}
           value="Change"
           trailingIcon={null}

@@ -8,7 +8,7 @@ export interface RowSelection {
   resetSelection: () => void;
 }
 
-/** Stores the candidate's changes to the preselection, so that they outlast a change of mapping. */
+/** Stores the candidate's changes to the preselection, so that they persist across mappings. */
 export function useRowSelection(): RowSelection {
   const [overrides, setOverrides] = useState<ReadonlyMap<string, boolean>>(new Map());
 
@@ -16,9 +16,9 @@ export function useRowSelection(): RowSelection {
     isSelected: (row) => overrides.get(row.id) ?? row.isPreselected,
     setSelected: (rows, isSelected) =>
       setOverrides((current) => {
-        const next = new Map(current);
-        for (const row of rows) next.set(row.id, isSelected);
-        return next;
+        const nextOverrides = new Map(current);
+        for (const row of rows) nextOverrides.set(row.id, isSelected);
+        return nextOverrides;
       }),
     resetSelection: () => setOverrides(new Map()),
   };

@@ -12,7 +12,7 @@ interface MissingFiguresProps {
   message: string;
 }
 
-/** Stands in for a screen that needs figures which the deal lacks. The form replaces it. */
+/** The fallback of a screen that needs figures which the deal lacks. The form replaces it. */
 export function MissingFigures({ dealId, title, message }: MissingFiguresProps): ReactElement {
   const navigation = useRootNavigation();
   return (

@@ -19,7 +19,7 @@ interface AttendeeFieldProps {
 export function AttendeeField({ entry, value, onChange }: AttendeeFieldProps): ReactElement | null {
   const navigation = useRootNavigation();
   const contacts = useEntryContacts(entry);
-  // Set by "New contact", so that the contact it adds comes back selected.
+  // Set by "New contact", so that the contact it adds is selected on return.
   const existingIdsRef = useRef<Set<string>>(null);
 
   useEffect(() => {

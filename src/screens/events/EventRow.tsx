@@ -13,7 +13,7 @@ import { useRootNavigation } from '@/navigation/routes';
 
 import { EVENT_ICONS } from '../agenda/agendaBadges';
 
-function getStatus(
+function getStatusBadge(
   event: InterviewEvent,
   hasOverlap: boolean,
   now: number,
@@ -57,7 +57,7 @@ export function EventRow({ event, firmName, isEntryClosed }: EventRowProps): Rea
           tone={getEventEnd(event) > now ? 'info' : 'neutral'}
         />
       }
-      status={isEntryClosed ? undefined : getStatus(event, hasOverlap, now)}
+      status={isEntryClosed ? undefined : getStatusBadge(event, hasOverlap, now)}
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
     />
   );

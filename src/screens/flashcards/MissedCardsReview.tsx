@@ -7,7 +7,7 @@ import { type Card } from '@/domain/flashcards/card';
 import { FlashcardStep } from './FlashcardStep';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
-/** Goes over the cards that were missed when it opened. It changes no schedule and no count. */
+/** Shows each of `cards` as of mount. It changes no schedule and no count. */
 export function MissedCardsReview({
   cards,
   onFinish,

@@ -53,10 +53,10 @@ export function PlanPicker({
   }
 
   const savingPercent = getAnnualSavingPercent(plans);
-  const annualFirst = [...plans].sort((first, second) => second.price - first.price);
+  const plansByDescendingPrice = [...plans].sort((first, second) => second.price - first.price);
   return (
     <Column gap="md" role="radiogroup" aria-label="Plan">
-      {annualFirst.map((plan) => (
+      {plansByDescendingPrice.map((plan) => (
         <ChoiceCard
           key={plan.id}
           role="radio"

@@ -12,7 +12,7 @@ interface RecordFallbackProps {
   isLoading?: boolean;
 }
 
-/** Stands in for a detail screen: nothing while it loads, and a message if its subject is gone. */
+/** A detail screen's fallback: nothing while `isLoading`, then a message that the record is missing. */
 export function RecordFallback({
   name,
   isLoading = false,
