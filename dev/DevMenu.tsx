@@ -83,7 +83,7 @@ export function DevMenu({
                 ))}
               </Field>
               {FAKE_STATE_KEYS.filter((key) => key !== 'devMenu').map((key) => (
-                <Field key={key} label={key}>
+                <Field key={key} label={key.replace(/[A-Z]/g, ' $&')}>
                   <ChipGroup
                     label={key}
                     options={FAKE_OPTIONS[key].map((value) => ({ value, label: value }))}
@@ -101,6 +101,6 @@ export function DevMenu({
 }
 
 const styles = StyleSheet.create({
-  launcher: { position: 'absolute', top: '42%', right: -spacing.md, opacity: 0.7 },
+  launcher: { position: 'absolute', top: '42%', right: 0, opacity: 0.7 },
   content: { gap: spacing.lg, padding: SCREEN_MARGIN },
 });

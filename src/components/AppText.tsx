@@ -29,6 +29,7 @@ export function AppText({
   align,
   isTabular = false,
   isFlexible = false,
+  allowFontScaling = true,
   maxFontSizeMultiplier: maxScale = MAX_FONT_SCALES[variant],
   style,
   ...textProps
@@ -36,13 +37,13 @@ export function AppText({
   const { fontSize, lineHeight } = typography[variant];
   // Android caps the font size but not the line height, so text at its cap is sized here.
   const cappedSize =
-    maxScale && PixelRatio.getFontScale() > maxScale
+    allowFontScaling && maxScale && PixelRatio.getFontScale() > maxScale
       ? { fontSize: fontSize * maxScale, lineHeight: lineHeight * maxScale }
       : null;
 
   return (
     <Text
-      allowFontScaling={cappedSize === null}
+      allowFontScaling={allowFontScaling && cappedSize === null}
       maxFontSizeMultiplier={maxScale}
       style={[
         typography[variant],

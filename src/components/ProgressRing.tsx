@@ -1,8 +1,11 @@
-import { type PropsWithChildren, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useColors } from '@/contexts/ThemeContext';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 const SIZE = 76;
 const STROKE_WIDTH = 7;
@@ -16,26 +19,36 @@ const CIRCLE_PROPS = {
   fill: 'none',
 };
 
-/** Draws `progress`, from 0 to 1, around its children. Adjacent text must state the same figure. */
-export function ProgressRing({
-  progress,
-  children,
-}: PropsWithChildren<{ progress: number }>): ReactElement {
+interface ProgressRingProps {
+  count: number;
+  total: number;
+  /** Replaces a count of zero. */
+  zeroIcon?: IconName;
+}
+
+/** Draws `count` out of `total`. Adjacent text must state the same figures for a screen reader. */
+export function ProgressRing({ count, total, zeroIcon }: ProgressRingProps): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden style={styles.container}>
       <Svg width={SIZE} height={SIZE} style={styles.ring}>
         <Circle {...CIRCLE_PROPS} stroke={colors.divider} />
-        {progress > 0 && (
+        {count > 0 && (
           <Circle
             {...CIRCLE_PROPS}
             stroke={colors.tones.success.fill}
             strokeLinecap="round"
-            strokeDasharray={`${Math.min(progress, 1) * CIRCUMFERENCE} ${CIRCUMFERENCE}`}
+            strokeDasharray={`${Math.min(count / total, 1) * CIRCUMFERENCE} ${CIRCUMFERENCE}`}
           />
         )}
       </Svg>
-      {children}
+      {count === 0 && zeroIcon ? (
+        <Icon name={zeroIcon} size={24} />
+      ) : (
+        <AppText variant="title" allowFontScaling={false}>
+          {count}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { DataTable } from '@/components/DataTable';
 import { EmptyCard } from '@/components/EmptyCard';
 import { IconCircle } from '@/components/IconCircle';
-import { Row } from '@/components/Layout';
 import { PROFILE_IMAGE_SIZE, ProfileHeading } from '@/components/ProfileHeading';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StatStrip } from '@/components/StatStrip';
@@ -60,7 +60,7 @@ export function DealScreen({ route, navigation }: ScreenProps<'Deal'>): ReactEle
         />
       }
       footer={
-        <Row align="stretch" isWrapping>
+        <ButtonRow>
           <Button
             variant="secondary"
             icon="calculator-outline"
@@ -74,7 +74,7 @@ export function DealScreen({ route, navigation }: ScreenProps<'Deal'>): ReactEle
             isFlexible
             onPress={() => navigation.navigate('DealQuiz', { dealId })}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       <ProfileHeading

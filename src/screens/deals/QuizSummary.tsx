@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { HeroCard } from '@/components/HeroCard';
 import { HeroHeading } from '@/components/HeroHeading';
 import { Row } from '@/components/Layout';
@@ -37,12 +38,12 @@ export function QuizSummary({
     <ScrollScreen
       header={header}
       footer={
-        <Row align="stretch" isWrapping>
+        <ButtonRow>
           {missedCount > 0 && (
             <Button variant="secondary" label="Retry missed" isFlexible onPress={onRetryMissed} />
           )}
           <Button label="Done" isFlexible onPress={navigation.goBack} />
-        </Row>
+        </ButtonRow>
       }
     >
       <HeroCard>
@@ -56,9 +57,7 @@ export function QuizSummary({
                 : `${formatCount(missedCount, 'figure')} to go over`
             }
           />
-          <ProgressRing progress={correctCount / responses.length}>
-            <AppText variant="title">{correctCount}</AppText>
-          </ProgressRing>
+          <ProgressRing count={correctCount} total={responses.length} />
         </Row>
       </HeroCard>
       <ListGroup>

@@ -1,9 +1,7 @@
 import { type ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { HeroCard } from '@/components/HeroCard';
 import { HeroHeading } from '@/components/HeroHeading';
-import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { ProgressRing } from '@/components/ProgressRing';
 import { type FlashcardStatus, useFlashcardStatus } from '@/hooks/useFlashcards';
@@ -36,15 +34,7 @@ export function DailyGoalCard(): ReactElement | null {
     >
       <Row>
         <HeroHeading label="Today" title={title} caption={caption} />
-        <ProgressRing progress={reviewedToday / dailyGoal}>
-          {reviewedToday === 0 ? (
-            <Icon name="play" size={24} />
-          ) : (
-            <AppText variant="title" allowFontScaling={false}>
-              {reviewedToday}
-            </AppText>
-          )}
-        </ProgressRing>
+        <ProgressRing count={reviewedToday} total={dailyGoal} zeroIcon="play" />
       </Row>
     </HeroCard>
   );

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Layout';
+import { ButtonRow } from '@/components/ButtonRow';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useDialog } from '@/contexts/DialogContext';
 import { formatTimer } from '@/domain/dates/formatDuration';
@@ -48,10 +48,10 @@ export function AnswerForm({ attempt }: { attempt: LboAttempt }): ReactElement {
       gap="xl"
       header={<ScreenHeader isTask title="Your answer" />}
       footer={
-        <Row isWrapping>
+        <ButtonRow>
           <Button variant="secondary" label="Skip" isFlexible onPress={handleSkip} />
           <Button label="Check answer" isFlexible onPress={handleSubmit(saveAnswers)} />
-        </Row>
+        </ButtonRow>
       }
     >
       <Banner

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { NoteField } from '@/components/NoteField';
@@ -59,7 +60,7 @@ export function Runner({ attempt }: { attempt: LboAttempt }): ReactElement {
       {!isKeyboardVisible && <Button label="Submit" onPress={() => finishAttempt(attempt.id)} />}
     </>
   ) : (
-    <Row isWrapping>
+    <ButtonRow>
       <Button
         variant="secondary"
         icon="create-outline"
@@ -68,7 +69,7 @@ export function Runner({ attempt }: { attempt: LboAttempt }): ReactElement {
         onPress={() => setIsEditingNotes(true)}
       />
       <Button label="Submit" isFlexible onPress={() => finishAttempt(attempt.id)} />
-    </Row>
+    </ButtonRow>
   );
 
   return (

@@ -1,15 +1,12 @@
 import { type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Layout';
+import { ButtonRow } from '@/components/ButtonRow';
 import { useSheet } from '@/contexts/SheetContext';
 import { type LboAttempt } from '@/domain/lbo/attempts/lboAttempt';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useSaveLboSelfGrade } from '@/hooks/useLboAttempts';
 import { useRootNavigation } from '@/navigation/routes';
-
-const MAX_SINGLE_ROW_FONT_SCALE = 1.1;
 
 const SELF_GRADE_OPTIONS = [
   { value: 5, label: '5 · Interview ready', subtitle: 'Right, quick and easy to talk through' },
@@ -28,7 +25,6 @@ export function SolutionActions({
   const { showActionSheet } = useSheet();
   const saveSelfGrade = useSaveLboSelfGrade(id);
   const playFeedback = useHaptics();
-  const { fontScale } = useWindowDimensions();
 
   async function chooseSelfGrade(): Promise<void> {
     const grade = await showActionSheet({
@@ -42,7 +38,7 @@ export function SolutionActions({
   }
 
   return (
-    <Row isWrapping={fontScale > MAX_SINGLE_ROW_FONT_SCALE}>
+    <ButtonRow>
       <Button
         variant="secondary"
         icon="shuffle"
@@ -55,6 +51,6 @@ export function SolutionActions({
         isFlexible
         onPress={chooseSelfGrade}
       />
-    </Row>
+    </ButtonRow>
   );
 }

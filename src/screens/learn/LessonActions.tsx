@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Layout';
+import { ButtonRow } from '@/components/ButtonRow';
 import { useCanAccess } from '@/contexts/PremiumContext';
 import { isLessonComplete, type LessonStatus } from '@/domain/lessons/curriculumProgress';
 import { type Lesson } from '@/domain/lessons/lesson';
@@ -36,7 +36,7 @@ export function LessonActions({ lesson, nextLesson }: LessonActionsProps): React
   }
 
   return (
-    <Row gap="sm" isWrapping>
+    <ButtonRow>
       <Button
         variant="secondary"
         icon={completionIcon}
@@ -58,6 +58,6 @@ export function LessonActions({ lesson, nextLesson }: LessonActionsProps): React
           isFlexible
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Layout';
+import { ButtonRow } from '@/components/ButtonRow';
 import { type PipelineEntry } from '@/domain/pipeline/pipelineEntry';
 import { useRootNavigation } from '@/navigation/routes';
 
@@ -12,7 +12,7 @@ export function EntryActions({ entry }: { entry: PipelineEntry }): ReactElement 
   const navigation = useRootNavigation();
   const openStageSheet = useStageSheet();
   return (
-    <Row gap="sm" isWrapping>
+    <ButtonRow>
       <Button
         isFlexible
         variant="secondary"
@@ -20,6 +20,6 @@ export function EntryActions({ entry }: { entry: PipelineEntry }): ReactElement 
         onPress={() => navigation.navigate('Brief', { entryId: entry.id })}
       />
       <Button isFlexible label="Move to stage" onPress={() => openStageSheet(entry)} />
-    </Row>
+    </ButtonRow>
   );
 }

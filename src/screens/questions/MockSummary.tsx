@@ -1,6 +1,5 @@
 import { type ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { HeroCard } from '@/components/HeroCard';
 import { HeroHeading } from '@/components/HeroHeading';
@@ -61,11 +60,7 @@ export function MockSummary({ title, answers, durationSec }: MockSummaryProps): 
             title={`${strongCount} of ${answers.length} strong`}
             caption={weakCount > 0 ? weakAnswersLabel : 'No weak answers'}
           />
-          <ProgressRing progress={strongCount / answers.length}>
-            <AppText variant="title" allowFontScaling={false}>
-              {strongCount}
-            </AppText>
-          </ProgressRing>
+          <ProgressRing count={strongCount} total={answers.length} />
         </Row>
       </HeroCard>
       <StatStrip

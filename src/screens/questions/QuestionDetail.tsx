@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Layout';
+import { ButtonRow } from '@/components/ButtonRow';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useCanAccess } from '@/contexts/PremiumContext';
 import { type Question, TRACK_LABELS } from '@/domain/questions/question';
@@ -56,10 +56,10 @@ export function QuestionDetail({
       {nextButton}
     </>
   ) : (
-    <Row gap="sm" isWrapping>
+    <ButtonRow>
       {nextButton}
       <Button isFlexible label="Reveal answer" onPress={() => setIsRevealed(true)} />
-    </Row>
+    </ButtonRow>
   );
 
   return (
