@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -9,7 +9,6 @@ import { type Stage, STAGES } from '@/domain/pipeline/stage';
 import { SCREEN_MARGIN } from '@/theme/spacing';
 
 import { COLUMN_WIDTH, KanbanColumn } from './KanbanColumn';
-import { useStageSheet } from './useStageSheet';
 
 /** One column per stage. It opens at the first stage that has an entry, and follows a moved card. */
 export function KanbanBoard({ entries }: { entries: readonly EntrySummary[] }): ReactElement {
@@ -17,20 +16,21 @@ export function KanbanBoard({ entries }: { entries: readonly EntrySummary[] }): 
   const [initialIndex, setInitialIndex] = useState(() =>
     STAGES.findIndex((stage) => entriesByStage.has(stage)),
   );
-  const openStageSheet = useStageSheet();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<Stage>>(null);
   useScrollToTop(listRef);
 
-  async function moveEntry(entry: EntrySummary): Promise<void> {
-    const stage = await openStageSheet(entry);
-    if (!stage) return;
-    const index = STAGES.indexOf(stage);
-    // An animated scroll mounts every column that it passes, so a distant column is shown at once.
-    const isAdjacent = Math.abs(index - STAGES.indexOf(entry.stage)) === 1;
-    setInitialIndex(index);
-    listRef.current?.scrollToIndex({ index, animated: isAdjacent && !isMotionReduced });
-  }
+  const scrollToMovedCard = useCallback(
+    (previousStage: Stage, stage: Stage) => {
+      const index = STAGES.indexOf(stage);
+      // An animated scroll mounts every column that it passes, so a distant column is shown at once.
+      const isAdjacent = Math.abs(index - STAGES.indexOf(previousStage)) === 1;
+      // The list renders nothing at offset 0 while its initial index is a later column.
+      if (index === 0) setInitialIndex(0);
+      listRef.current?.scrollToIndex({ index, animated: isAdjacent && !isMotionReduced });
+    },
+    [isMotionReduced],
+  );
 
   return (
     <FlatList
@@ -40,7 +40,11 @@ export function KanbanBoard({ entries }: { entries: readonly EntrySummary[] }): 
       data={STAGES}
       keyExtractor={(stage) => stage}
       renderItem={({ item: stage }) => (
-        <KanbanColumn stage={stage} entries={entriesByStage.get(stage) ?? []} onMove={moveEntry} />
+        <KanbanColumn
+          stage={stage}
+          entries={entriesByStage.get(stage) ?? []}
+          onMoved={scrollToMovedCard}
+        />
       )}
       getItemLayout={(_stages, index) => ({
         index,

@@ -6,13 +6,12 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { EmptyCard } from '@/components/EmptyCard';
 import { useTabBarClearance } from '@/components/hooks/useBottomClearance';
-import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { type EntrySummary } from '@/domain/pipeline/entrySummary';
 import { type Stage, STAGE_LABELS } from '@/domain/pipeline/stage';
 import { spacing } from '@/theme/spacing';
 
-import { EntryCard } from './EntryCard';
+import { KanbanCard, type MoveListener } from './KanbanCard';
 
 /** Includes the gap to the next column, which stays partly visible on a 320-point screen. */
 export const COLUMN_WIDTH = 288;
@@ -23,10 +22,10 @@ const DRAW_DISTANCE = 120;
 interface KanbanColumnProps {
   stage: Stage;
   entries: readonly EntrySummary[];
-  onMove: (entry: EntrySummary) => unknown;
+  onMoved: MoveListener;
 }
 
-export function KanbanColumn({ stage, entries, onMove }: KanbanColumnProps): ReactElement {
+export function KanbanColumn({ stage, entries, onMoved }: KanbanColumnProps): ReactElement {
   const paddingBottom = useTabBarClearance();
   return (
     <Column
@@ -44,19 +43,7 @@ export function KanbanColumn({ stage, entries, onMove }: KanbanColumnProps): Rea
       <FlashList
         data={entries}
         keyExtractor={(entry) => entry.id}
-        renderItem={({ item: entry }) => (
-          <EntryCard
-            entry={entry}
-            accessory={
-              <IconButton
-                variant="plain"
-                icon="ellipsis-horizontal"
-                label={`Move ${entry.firmName}`}
-                onPress={() => onMove(entry)}
-              />
-            }
-          />
-        )}
+        renderItem={({ item: entry }) => <KanbanCard {...entry} onMoved={onMoved} />}
         ListEmptyComponent={<EmptyCard message="No firms at this stage." />}
         maintainVisibleContentPosition={{ disabled: true }}
         drawDistance={DRAW_DISTANCE}
