@@ -18,6 +18,7 @@ module.exports = defineConfig([
     'functions/lib/',
     'ios/',
     'src/database/migrations/',
+    'test-results/',
     '**/.expo/',
   ]),
   expoConfig,

@@ -5,6 +5,9 @@ import { z } from 'zod';
 import { readJsonFile } from '../content/readContentFile';
 
 const OUTPUT_DIRECTORY = 'build/production';
+/** React Native ships no Hermes compiler for Linux on Arm, so there the JavaScript is checked. */
+const BYTECODE_FLAGS =
+  process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 const MAX_BUNDLE_BYTES = 9_000_000;
 const NON_PRODUCTION_SOURCE = /^\/?(dev|scripts|tests)\//;
 
@@ -24,7 +27,7 @@ function checkBundle(platform: string, bundlePath: string): void {
   }
 
   const { size } = statSync(bundlePath);
-  console.log(`Hermes bundle, ${platform}: ${(size / 1e6).toFixed(2)} MB, no file from dev/`);
+  console.log(`Production bundle, ${platform}: ${(size / 1e6).toFixed(2)} MB, no file from dev/`);
   if (size > MAX_BUNDLE_BYTES) {
     throw new Error(
       `The ${platform} bundle must be at most ${MAX_BUNDLE_BYTES} bytes, received ${size}`,
@@ -32,10 +35,14 @@ function checkBundle(platform: string, bundlePath: string): void {
   }
 }
 
-execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
-  stdio: ['ignore', 'ignore', 'inherit'],
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-});
+execFileSync(
+  'npx',
+  ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY, ...BYTECODE_FLAGS],
+  {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  },
+);
 const { fileMetadata } = readJsonFile(`${OUTPUT_DIRECTORY}/metadata.json`, metadataSchema);
 for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
   checkBundle(platform, `${OUTPUT_DIRECTORY}/${bundle}`);
