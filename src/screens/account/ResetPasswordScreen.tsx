@@ -14,8 +14,8 @@ import { type ScreenProps } from '@/navigation/routes';
 
 import { EMAIL_FIELD_PROPS } from './emailFieldProps';
 import { FailureBanner } from './FailureBanner';
-import { FormTextField } from '../shared/FormTextField';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { FormTextField } from '../common/FormTextField';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 export function ResetPasswordScreen({
   navigation,

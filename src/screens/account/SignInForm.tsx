@@ -25,8 +25,8 @@ import { useRootNavigation } from '@/navigation/routes';
 import { EMAIL_FIELD_PROPS } from './emailFieldProps';
 import { FailureBanner } from './FailureBanner';
 import { useConfirmAccountSwitch } from './useConfirmAccountSwitch';
-import { FormTextField } from '../shared/FormTextField';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { FormTextField } from '../common/FormTextField';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 const TEXT_BY_MODE = {
   signIn: {

@@ -5,7 +5,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { useIsSyncAvailable } from '@/hooks/useAccount';
 
 import { SignInForm } from './SignInForm';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 export function SignInScreen(): ReactElement {
   if (useIsSyncAvailable()) return <SignInForm />;

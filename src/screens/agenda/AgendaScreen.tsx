@@ -16,9 +16,9 @@ import { type ScreenProps } from '@/navigation/routes';
 import { SCREEN_MARGIN, spacing } from '@/theme/spacing';
 
 import { FollowUpRow } from './FollowUpRow';
+import { RemindersBanner } from '../common/RemindersBanner';
+import { ScreenHeader } from '../common/ScreenHeader';
 import { EventRow } from '../events/EventRow';
-import { RemindersBanner } from '../shared/RemindersBanner';
-import { ScreenHeader } from '../shared/ScreenHeader';
 
 const GROUP_TITLES: Record<Urgency, string> = {
   overdue: 'Overdue',

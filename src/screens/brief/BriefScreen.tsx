@@ -16,13 +16,13 @@ import { type ScreenProps } from '@/navigation/routes';
 import { BriefDebriefs } from './BriefDebriefs';
 import { WarmUpCard } from './WarmUpCard';
 import { EVENT_ICONS, getEventBadge } from '../agenda/agendaBadges';
+import { RecordFallback } from '../common/RecordFallback';
+import { ScreenHeader } from '../common/ScreenHeader';
 import { EmployerContacts } from '../contacts/EmployerContacts';
 import { DealsSection } from '../deals/DealsSection';
 import { FirmFacts } from '../firms/FirmFacts';
 import { FirmHeading } from '../firms/FirmHeading';
 import { EntryNotes } from '../pipeline/EntryNotes';
-import { RecordFallback } from '../shared/RecordFallback';
-import { ScreenHeader } from '../shared/ScreenHeader';
 
 function Brief({ entry }: { entry: PipelineEntry }): ReactElement {
   const now = useCurrentTime();

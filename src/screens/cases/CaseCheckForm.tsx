@@ -18,10 +18,10 @@ import {
 } from '@/domain/cases/checkCaseAnswers';
 
 import { CheckSummary } from './CheckSummary';
-import { buildDiscardRequest } from '../shared/buildDiscardRequest';
-import { FormNumberField } from '../shared/FormNumberField';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { useLeaveConfirmation } from '../shared/useLeaveConfirmation';
+import { buildDiscardRequest } from '../common/buildDiscardRequest';
+import { FormNumberField } from '../common/FormNumberField';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 
 const DISCARD_REQUEST = buildDiscardRequest({
   title: 'Discard your figures?',

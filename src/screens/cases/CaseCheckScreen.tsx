@@ -4,8 +4,8 @@ import { useModelingCase } from '@/hooks/useCases';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { CaseCheckForm } from './CaseCheckForm';
+import { RecordFallback } from '../common/RecordFallback';
 import { AccessGate } from '../premium/AccessGate';
-import { RecordFallback } from '../shared/RecordFallback';
 
 export function CaseCheckScreen({ route }: ScreenProps<'CaseCheck'>): ReactElement {
   const caseStudy = useModelingCase(route.params.caseId);

@@ -14,8 +14,8 @@ import { DeliverablesTab } from './DeliverablesTab';
 import { ScenarioTab } from './ScenarioTab';
 import { StrongAnswerTab } from './StrongAnswerTab';
 import { CASE_TAB_OPTIONS, type CaseTab, useCaseTabs } from './useCaseTabs';
-import { AutosavedNoteField } from '../shared/AutosavedNoteField';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { AutosavedNoteField } from '../common/AutosavedNoteField';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 /** The tabs that reveal the solution, which require a confirmation while the timer runs. */
 const SOLUTION_TAB_PROMPTS: Partial<Record<CaseTab, string>> = {

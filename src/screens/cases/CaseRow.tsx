@@ -13,7 +13,7 @@ import { joinDetails } from '@/domain/text/joinDetails';
 import { type CaseStatus } from '@/hooks/useCases';
 import { useRootNavigation } from '@/navigation/routes';
 
-import { formatTimeLimit } from '../shared/formatTimeLimit';
+import { formatTimeLimit } from '../common/formatTimeLimit';
 
 function getStatusBadge({ status }: TimerState, isComplete: boolean): BadgeProps | undefined {
   if (status === 'running') return { label: 'Timer running', tone: 'info', icon: 'timer-outline' };

@@ -4,8 +4,8 @@ import { useCaseStatuses } from '@/hooks/useCases';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { CaseDetail } from './CaseDetail';
+import { RecordFallback } from '../common/RecordFallback';
 import { AccessGate } from '../premium/AccessGate';
-import { RecordFallback } from '../shared/RecordFallback';
 
 export function CaseScreen({ route }: ScreenProps<'Case'>): ReactElement {
   const statuses = useCaseStatuses();

@@ -5,9 +5,9 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { useModelingCase } from '@/hooks/useCases';
 import { type ScreenProps } from '@/navigation/routes';
 
+import { RecordFallback } from '../common/RecordFallback';
+import { ScreenHeader } from '../common/ScreenHeader';
 import { AccessGate } from '../premium/AccessGate';
-import { RecordFallback } from '../shared/RecordFallback';
-import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function CaseStatementsScreen({ route }: ScreenProps<'CaseStatements'>): ReactElement {
   const caseStudy = useModelingCase(route.params.caseId);

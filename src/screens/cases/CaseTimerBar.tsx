@@ -15,7 +15,7 @@ import { useSecondClock } from '@/hooks/useSecondClock';
 import { heroColors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/spacing';
 
-import { formatTimeLimit } from '../shared/formatTimeLimit';
+import { formatTimeLimit } from '../common/formatTimeLimit';
 
 const STATUS_LABELS = { running: 'Time left', paused: 'Paused', expired: "Time's up" };
 

@@ -9,7 +9,7 @@ import { groupByKey } from '@/domain/collections/collections';
 import { useCaseStatuses } from '@/hooks/useCases';
 
 import { CaseRow } from './CaseRow';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 export function CaseVaultScreen(): ReactElement | null {
   const statuses = useCaseStatuses();

@@ -4,7 +4,7 @@ import { BadgeList } from '@/components/BadgeList';
 import { MarkdownText } from '@/components/MarkdownText';
 import { CASE_FORMAT_LABELS, type CaseStudy } from '@/domain/cases/caseStudy';
 
-import { formatTimeLimit } from '../shared/formatTimeLimit';
+import { formatTimeLimit } from '../common/formatTimeLimit';
 
 export function ScenarioTab({ caseStudy }: { caseStudy: CaseStudy }): ReactElement {
   return (

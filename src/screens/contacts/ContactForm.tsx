@@ -6,10 +6,10 @@ import { type ContactValues, createContactFormSchema } from '@/domain/contacts/c
 import { resolveEmployer } from '@/domain/contacts/employerOptions';
 import { useEmployerOptions } from '@/hooks/useEmployerOptions';
 
-import { FirmField } from '../shared/FirmField';
-import { FormNoteField } from '../shared/FormNoteField';
-import { FormScreen, type RecordFormProps } from '../shared/FormScreen';
-import { FormTextField } from '../shared/FormTextField';
+import { FirmField } from '../common/FirmField';
+import { FormNoteField } from '../common/FormNoteField';
+import { FormScreen, type RecordFormProps } from '../common/FormScreen';
+import { FormTextField } from '../common/FormTextField';
 
 /** Autofill would offer the candidate's own details, not the contact's. */
 const NAME_PROPS = { autoCapitalize: 'words', autoComplete: 'off', autoCorrect: false } as const;

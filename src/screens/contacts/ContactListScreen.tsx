@@ -17,7 +17,7 @@ import { type ScreenProps } from '@/navigation/routes';
 
 import { CompanyFilter } from './CompanyFilter';
 import { ContactRow } from './ContactRow';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 function ContactList({
   contacts,

@@ -14,9 +14,9 @@ import { ContactActions } from './ContactActions';
 import { EmployerLink } from './EmployerLink';
 import { OutreachTimeline } from './OutreachTimeline';
 import { FollowUpBanner } from '../agenda/FollowUpBanner';
-import { RecordFallback } from '../shared/RecordFallback';
-import { RecordHeader } from '../shared/RecordHeader';
-import { RemindersBanner } from '../shared/RemindersBanner';
+import { RecordFallback } from '../common/RecordFallback';
+import { RecordHeader } from '../common/RecordHeader';
+import { RemindersBanner } from '../common/RemindersBanner';
 
 export function ContactScreen({ route, navigation }: ScreenProps<'Contact'>): ReactElement {
   const { contactId } = route.params;

@@ -6,7 +6,7 @@ import { useContactOutreach } from '@/hooks/useOutreach';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { ContactForm } from './ContactForm';
-import { RecordFallback } from '../shared/RecordFallback';
+import { RecordFallback } from '../common/RecordFallback';
 
 export function EditContactScreen({ route }: ScreenProps<'EditContact'>): ReactElement {
   const { contactId } = route.params;

@@ -6,7 +6,7 @@ import { useDeleteOutreach, useOutreachSnapshot, useUpdateOutreach } from '@/hoo
 import { type ScreenProps } from '@/navigation/routes';
 
 import { OutreachForm } from './OutreachForm';
-import { RecordFallback } from '../shared/RecordFallback';
+import { RecordFallback } from '../common/RecordFallback';
 
 export function EditOutreachScreen({ route }: ScreenProps<'EditOutreach'>): ReactElement {
   const outreach = useOutreachSnapshot(route.params.outreachId);

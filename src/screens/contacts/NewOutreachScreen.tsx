@@ -6,7 +6,7 @@ import { useAddOutreach } from '@/hooks/useOutreach';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { OutreachForm } from './OutreachForm';
-import { RecordFallback } from '../shared/RecordFallback';
+import { RecordFallback } from '../common/RecordFallback';
 
 export function NewOutreachScreen({ route }: ScreenProps<'NewOutreach'>): ReactElement {
   const contact = useContactSnapshot(route.params.contactId);

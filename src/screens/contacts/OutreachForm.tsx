@@ -15,10 +15,10 @@ import { type CalendarDay, getDayStart, toCalendarDay } from '@/domain/dates/cal
 import { formatDay } from '@/domain/dates/formatDate';
 import { useDatePicker } from '@/hooks/useDatePicker';
 
-import { FollowUpField } from '../shared/FollowUpField';
-import { FormChipField } from '../shared/FormChipField';
-import { FormNoteField } from '../shared/FormNoteField';
-import { FormScreen, type RecordFormProps } from '../shared/FormScreen';
+import { FollowUpField } from '../common/FollowUpField';
+import { FormChipField } from '../common/FormChipField';
+import { FormNoteField } from '../common/FormNoteField';
+import { FormScreen, type RecordFormProps } from '../common/FormScreen';
 
 const CHANNEL_OPTIONS = toOptions(CHANNELS, CHANNEL_LABELS);
 

@@ -13,7 +13,7 @@ import { useExportRowCounts, useShareExport } from '@/hooks/useCsvExport';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { formatRecordCount, KIND_ICONS, KIND_LABELS } from './csvKinds';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 const PRIVACY_NOTES = [
   'The files include your private notes, so keep them off work email. Deal sheets are never exported.',

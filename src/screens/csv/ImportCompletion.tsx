@@ -9,7 +9,7 @@ import { formatCount } from '@/domain/text/formatCount';
 import { useRootNavigation } from '@/navigation/routes';
 
 import { formatRecordCount } from './csvKinds';
-import { RemindersBanner } from '../shared/RemindersBanner';
+import { RemindersBanner } from '../common/RemindersBanner';
 
 interface ImportCompletionProps {
   header: ReactNode;

@@ -15,7 +15,7 @@ import { useImportFile } from '@/hooks/useCsvImport';
 
 import { describeFileError } from './describeFileError';
 import { FileImport } from './FileImport';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 const SOURCES = [
   {

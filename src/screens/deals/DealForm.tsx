@@ -9,11 +9,11 @@ import { dealFormSchema, toDealFormValues } from '@/domain/deals/dealForm';
 import { ConfidentialityNotice } from './ConfidentialityNotice';
 import { FieldGrid } from './FieldGrid';
 import { SIGNED_KEYBOARD_PROPS } from './signedKeyboardProps';
-import { FormChipField } from '../shared/FormChipField';
-import { FormNoteField } from '../shared/FormNoteField';
-import { FormNumberField } from '../shared/FormNumberField';
-import { FormScreen, type RecordFormProps } from '../shared/FormScreen';
-import { FormTextField } from '../shared/FormTextField';
+import { FormChipField } from '../common/FormChipField';
+import { FormNoteField } from '../common/FormNoteField';
+import { FormNumberField } from '../common/FormNumberField';
+import { FormScreen, type RecordFormProps } from '../common/FormScreen';
+import { FormTextField } from '../common/FormTextField';
 
 export function DealForm({
   initialValues,

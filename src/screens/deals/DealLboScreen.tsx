@@ -6,7 +6,7 @@ import { type ScreenProps } from '@/navigation/routes';
 
 import { LboForm } from './LboForm';
 import { MissingFigures } from './MissingFigures';
-import { RecordFallback } from '../shared/RecordFallback';
+import { RecordFallback } from '../common/RecordFallback';
 
 export function DealLboScreen({ route }: ScreenProps<'DealLbo'>): ReactElement {
   const deal = useDealSnapshot(route.params.dealId);

@@ -9,7 +9,7 @@ import { type ScreenProps } from '@/navigation/routes';
 
 import { ConfidentialityNotice } from './ConfidentialityNotice';
 import { DealRow } from './DealRow';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 export function DealListScreen({ navigation }: ScreenProps<'Deals'>): ReactElement | null {
   const deals = useDeals();

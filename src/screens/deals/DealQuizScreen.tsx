@@ -13,8 +13,8 @@ import { type ScreenProps } from '@/navigation/routes';
 import { MissingFigures } from './MissingFigures';
 import { QuizStep } from './QuizStep';
 import { QuizSummary } from './QuizSummary';
-import { RecordFallback } from '../shared/RecordFallback';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { RecordFallback } from '../common/RecordFallback';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 const TITLE = 'Quiz me';
 

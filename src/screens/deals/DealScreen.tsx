@@ -18,8 +18,8 @@ import { type ScreenProps } from '@/navigation/routes';
 
 import { ConfidentialityNotice } from './ConfidentialityNotice';
 import { DealNotes } from './DealNotes';
-import { RecordFallback } from '../shared/RecordFallback';
-import { RecordHeader } from '../shared/RecordHeader';
+import { RecordFallback } from '../common/RecordFallback';
+import { RecordHeader } from '../common/RecordHeader';
 
 function FigureCards({ deal }: { deal: DealFigures }): ReactElement {
   const computedFigures = listComputedFigures(deal);

@@ -4,7 +4,7 @@ import { useDealSnapshot, useDeleteDeal, useSaveDeal } from '@/hooks/useDeals';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { DealForm } from './DealForm';
-import { RecordFallback } from '../shared/RecordFallback';
+import { RecordFallback } from '../common/RecordFallback';
 
 export function EditDealScreen({ route }: ScreenProps<'EditDeal'>): ReactElement {
   const { dealId } = route.params;

@@ -28,9 +28,9 @@ import { useSaveLboOverrides } from '@/hooks/useDeals';
 import { FieldGrid } from './FieldGrid';
 import { LboReturns } from './LboReturns';
 import { SIGNED_KEYBOARD_PROPS } from './signedKeyboardProps';
+import { FormNumberField } from '../common/FormNumberField';
+import { FormScreen } from '../common/FormScreen';
 import { ValueBridgeChart } from '../lbo/ValueBridgeChart';
-import { FormNumberField } from '../shared/FormNumberField';
-import { FormScreen } from '../shared/FormScreen';
 
 /** Recalculates on every keystroke. Saving keeps the changed assumptions with the deal. */
 export function LboForm({ deal, basis }: { deal: Deal; basis: LboBasis }): ReactElement {

@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useRootNavigation } from '@/navigation/routes';
 
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 interface MissingFiguresProps {
   dealId: string;

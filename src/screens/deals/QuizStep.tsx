@@ -22,7 +22,7 @@ import { useHaptics } from '@/hooks/useHaptics';
 
 import { getResponseBadge } from './getResponseBadge';
 import { SIGNED_KEYBOARD_PROPS } from './signedKeyboardProps';
-import { FormNumberField } from '../shared/FormNumberField';
+import { FormNumberField } from '../common/FormNumberField';
 
 interface QuizStepProps {
   header: ReactNode;

@@ -5,7 +5,7 @@ import { useDeleteEvent, useEventSnapshot, useUpdateEvent } from '@/hooks/useEve
 import { type ScreenProps } from '@/navigation/routes';
 
 import { EventForm } from './EventForm';
-import { RecordFallback } from '../shared/RecordFallback';
+import { RecordFallback } from '../common/RecordFallback';
 
 export function EditEventScreen({ route }: ScreenProps<'EditEvent'>): ReactElement {
   const event = useEventSnapshot(route.params.eventId);

@@ -14,12 +14,12 @@ import { usePipelineEntry } from '@/hooks/usePipeline';
 
 import { AttendeeField } from './AttendeeField';
 import { OverlapBanner } from './OverlapBanner';
+import { DateTimeField } from '../common/DateTimeField';
+import { FormChipField } from '../common/FormChipField';
+import { FormScreen, type RecordFormProps } from '../common/FormScreen';
+import { FormTextField } from '../common/FormTextField';
+import { OptionField } from '../common/OptionField';
 import { ClosedEntryBanner } from '../pipeline/ClosedEntryBanner';
-import { DateTimeField } from '../shared/DateTimeField';
-import { FormChipField } from '../shared/FormChipField';
-import { FormScreen, type RecordFormProps } from '../shared/FormScreen';
-import { FormTextField } from '../shared/FormTextField';
-import { OptionField } from '../shared/OptionField';
 
 const KIND_OPTIONS = toOptions(EVENT_KINDS, EVENT_KIND_LABELS);
 const DURATION_OPTIONS = [15, 30, 45, 60, 90, 120, 180, 240, 360].map((value) => ({

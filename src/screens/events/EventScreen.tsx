@@ -21,12 +21,12 @@ import { type ScreenProps, useRootNavigation } from '@/navigation/routes';
 
 import { OverlapBanner } from './OverlapBanner';
 import { EVENT_ICONS } from '../agenda/agendaBadges';
+import { AutosavedNoteField } from '../common/AutosavedNoteField';
+import { RecordFallback } from '../common/RecordFallback';
+import { RecordHeader } from '../common/RecordHeader';
 import { ContactRow } from '../contacts/ContactRow';
 import { EntryActions } from '../pipeline/EntryActions';
 import { EntryRow } from '../pipeline/EntryRow';
-import { AutosavedNoteField } from '../shared/AutosavedNoteField';
-import { RecordFallback } from '../shared/RecordFallback';
-import { RecordHeader } from '../shared/RecordHeader';
 
 function EventDetail({
   event,

@@ -8,7 +8,7 @@ import { useEntrySnapshot } from '@/hooks/usePipeline';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { EventForm } from './EventForm';
-import { RecordFallback } from '../shared/RecordFallback';
+import { RecordFallback } from '../common/RecordFallback';
 
 export function NewEventScreen({ route, navigation }: ScreenProps<'NewEvent'>): ReactElement {
   const entry = useEntrySnapshot(route.params.entryId);

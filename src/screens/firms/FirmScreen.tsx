@@ -18,9 +18,9 @@ import { FirmFacts } from './FirmFacts';
 import { FirmHeading } from './FirmHeading';
 import { useDirectoryNotice } from './useDirectoryNotice';
 import { FIND_PEOPLE_LABEL, useFindPeople } from './useFindPeople';
+import { RecordFallback } from '../common/RecordFallback';
+import { ScreenHeader } from '../common/ScreenHeader';
 import { EmployerContacts } from '../contacts/EmployerContacts';
-import { RecordFallback } from '../shared/RecordFallback';
-import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function FirmScreen({ route, navigation }: ScreenProps<'Firm'>): ReactElement | null {
   const { firmId } = route.params;

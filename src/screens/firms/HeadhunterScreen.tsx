@@ -13,10 +13,10 @@ import { useHeadhunterEntries } from '@/hooks/usePipeline';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { FirmHeading } from './FirmHeading';
+import { RecordFallback } from '../common/RecordFallback';
+import { ScreenHeader } from '../common/ScreenHeader';
 import { EmployerContacts } from '../contacts/EmployerContacts';
 import { EntryRow } from '../pipeline/EntryRow';
-import { RecordFallback } from '../shared/RecordFallback';
-import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function HeadhunterScreen({ route, navigation }: ScreenProps<'Headhunter'>): ReactElement {
   const { headhunterId } = route.params;

@@ -16,7 +16,7 @@ import { type ScreenProps } from '@/navigation/routes';
 import { DailyGoalCard } from './DailyGoalCard';
 import { formatDeckCounts } from './formatDeckCounts';
 import { LockedCardsRow } from './LockedCardsRow';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 const DECK_ICONS: Record<Deck, IconName> = {
   lbo: 'layers-outline',

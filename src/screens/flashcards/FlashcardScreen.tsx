@@ -5,9 +5,9 @@ import { useContent } from '@/contexts/ContentContext';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { FlashcardStep } from './FlashcardStep';
+import { RecordFallback } from '../common/RecordFallback';
+import { ScreenHeader } from '../common/ScreenHeader';
 import { AccessGate } from '../premium/AccessGate';
-import { RecordFallback } from '../shared/RecordFallback';
-import { ScreenHeader } from '../shared/ScreenHeader';
 
 /** Shows one card from a search. It changes no schedule and no count. */
 export function FlashcardScreen({ route, navigation }: ScreenProps<'Flashcard'>): ReactElement {

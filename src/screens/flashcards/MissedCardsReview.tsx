@@ -5,7 +5,7 @@ import { ProgressRow } from '@/components/ProgressRow';
 import { type Card } from '@/domain/flashcards/card';
 
 import { FlashcardStep } from './FlashcardStep';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 /** Shows each of `cards` as of mount. It changes no schedule and no count. */
 export function MissedCardsReview({

@@ -11,7 +11,7 @@ import { FlashcardStep } from './FlashcardStep';
 import { GradeButtons } from './GradeButtons';
 import { MissedCardsReview } from './MissedCardsReview';
 import { ReviewCompletion } from './ReviewCompletion';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 function Review({ status, deck }: { status: FlashcardStatus; deck?: Deck }): ReactElement {
   const session = useReviewSession(status, deck);

@@ -9,8 +9,8 @@ import { type ScreenProps } from '@/navigation/routes';
 import { AnswerForm } from './AnswerForm';
 import { AttemptReview } from './AttemptReview';
 import { Runner } from './Runner';
+import { RecordFallback } from '../common/RecordFallback';
 import { AccessGate } from '../premium/AccessGate';
-import { RecordFallback } from '../shared/RecordFallback';
 
 /** The stored attempt selects the step, so the same step returns after a restart. */
 function AttemptStep({ attempt }: { attempt: LboAttempt }): ReactElement {

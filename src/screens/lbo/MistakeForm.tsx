@@ -12,8 +12,8 @@ import { type CheckpointInputs } from '@/domain/lbo/attempts/formSchemas';
 import { type LboAttempt } from '@/domain/lbo/attempts/lboAttempt';
 
 import { ScratchNotesCard } from './ScratchNotesCard';
-import { FormNumberField } from '../shared/FormNumberField';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { FormNumberField } from '../common/FormNumberField';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 interface MistakeFormProps {
   attempt: LboAttempt;

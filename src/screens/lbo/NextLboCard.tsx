@@ -10,7 +10,7 @@ import { countSolvedLbos, findNextLbo, type LboProgress } from '@/domain/lbo/att
 import { joinDetails } from '@/domain/text/joinDetails';
 import { useRootNavigation } from '@/navigation/routes';
 
-import { formatTimeLimit } from '../shared/formatTimeLimit';
+import { formatTimeLimit } from '../common/formatTimeLimit';
 
 export function NextLboCard({
   progressList,

@@ -14,8 +14,8 @@ import { useRootNavigation } from '@/navigation/routes';
 import { AttemptHistory } from './AttemptHistory';
 import { getAttemptBadge } from './lboLabels';
 import { NextLboCard } from './NextLboCard';
-import { formatTimeLimit } from '../shared/formatTimeLimit';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { formatTimeLimit } from '../common/formatTimeLimit';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 function PaperLboRow({ progress }: { progress: LboProgress }): ReactElement {
   const navigation = useRootNavigation();

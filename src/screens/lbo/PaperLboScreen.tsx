@@ -12,10 +12,10 @@ import { type ScreenProps, useRootNavigation } from '@/navigation/routes';
 
 import { AttemptHistory } from './AttemptHistory';
 import { Countdown } from './Countdown';
+import { formatTimeLimit } from '../common/formatTimeLimit';
+import { RecordFallback } from '../common/RecordFallback';
+import { ScreenHeader } from '../common/ScreenHeader';
 import { AccessGate } from '../premium/AccessGate';
-import { formatTimeLimit } from '../shared/formatTimeLimit';
-import { RecordFallback } from '../shared/RecordFallback';
-import { ScreenHeader } from '../shared/ScreenHeader';
 
 interface PaperLboOverviewProps {
   progress: LboProgress;

@@ -14,7 +14,7 @@ import { useFinishLboAttempt, useSaveLboNotes } from '@/hooks/useLboAttempts';
 import { Countdown } from './Countdown';
 import { ProblemStatement } from './ProblemStatement';
 import { ScratchNotesCard } from './ScratchNotesCard';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 /**
  * The notes open in the footer, which stays above the keyboard. The countdown then moves into the

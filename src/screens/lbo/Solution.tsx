@@ -28,7 +28,7 @@ import { ScratchNotesCard } from './ScratchNotesCard';
 import { SolutionActions } from './SolutionActions';
 import { StepCard } from './StepCard';
 import { ValueBridgeChart } from './ValueBridgeChart';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 interface SolutionProps {
   attempt: LboAttempt;

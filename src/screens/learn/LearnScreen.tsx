@@ -13,7 +13,7 @@ import { ContinueCard } from './ContinueCard';
 import { ModuleRow } from './ModuleRow';
 import { NextEventRow } from './NextEventRow';
 import { TodayStrip } from './TodayStrip';
-import { TabScrollScreen } from '../shared/TabScrollScreen';
+import { TabScrollScreen } from '../common/TabScrollScreen';
 
 function getCaption({ modules, lessons }: Curriculum): string {
   const completedCount = lessons.filter(isLessonComplete).length;

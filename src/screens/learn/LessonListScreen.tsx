@@ -20,8 +20,8 @@ import { type ScreenProps, useRootNavigation } from '@/navigation/routes';
 
 import { formatReadingTime } from './lessonCaptions';
 import { OrderMarker } from './OrderMarker';
-import { RecordFallback } from '../shared/RecordFallback';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { RecordFallback } from '../common/RecordFallback';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 function ContinueButton({ module }: { module: ModuleStatus }): ReactElement | null {
   const navigation = useRootNavigation();

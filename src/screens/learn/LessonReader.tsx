@@ -12,7 +12,7 @@ import { spacing } from '@/theme/spacing';
 import { LessonActions, type LessonActionsProps } from './LessonActions';
 import { formatLessonCaption } from './lessonCaptions';
 import { LessonQuestions } from './LessonQuestions';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 /** Rounds to a whole percentage, so that most scroll events cause no render. */
 function getScrollProgress(event: NativeScrollEvent): number {

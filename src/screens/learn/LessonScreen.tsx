@@ -4,8 +4,8 @@ import { useCurriculum } from '@/hooks/useLessons';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { LessonReader } from './LessonReader';
+import { RecordFallback } from '../common/RecordFallback';
 import { AccessGate } from '../premium/AccessGate';
-import { RecordFallback } from '../shared/RecordFallback';
 
 export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactElement | null {
   const curriculum = useCurriculum();

@@ -5,7 +5,7 @@ import { useDueFollowUpCount } from '@/hooks/useAgenda';
 import { useFlashcardStatus } from '@/hooks/useFlashcards';
 import { useRootNavigation } from '@/navigation/routes';
 
-import { StartStreakRow } from '../shared/StartStreakRow';
+import { StartStreakRow } from '../common/StartStreakRow';
 
 export function TodayStrip(): ReactElement | null {
   const navigation = useRootNavigation();

@@ -14,7 +14,7 @@ import { type ScreenProps } from '@/navigation/routes';
 import { radius } from '@/theme/spacing';
 
 import { ContentUpdateRow } from '../account/ContentUpdateRow';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
   const { version } = useContent('manifest');

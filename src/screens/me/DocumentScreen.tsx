@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { MarkdownText } from '@/components/MarkdownText';
 import { ScrollScreen } from '@/components/ScrollScreen';
 
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 export function DocumentScreen({
   title,

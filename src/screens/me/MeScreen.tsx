@@ -10,7 +10,7 @@ import { ReminderSettings } from './ReminderSettings';
 import { StudyActivity } from './StudyActivity';
 import { StudySettings } from './StudySettings';
 import { DataSection } from '../account/DataSection';
-import { TabScrollScreen } from '../shared/TabScrollScreen';
+import { TabScrollScreen } from '../common/TabScrollScreen';
 
 export function MeScreen(): ReactElement | null {
   const navigation = useRootNavigation();

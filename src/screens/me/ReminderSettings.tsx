@@ -9,7 +9,7 @@ import { useReminders } from '@/contexts/RemindersContext';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
 import { useDeviceSettings, useUpdateDeviceSettings } from '@/hooks/useSettings';
 
-import { RemindersBanner } from '../shared/RemindersBanner';
+import { RemindersBanner } from '../common/RemindersBanner';
 
 /** Android 12 introduced the "Alarms & reminders" setting. */
 const EXACT_ALARM_API_LEVEL = 31;

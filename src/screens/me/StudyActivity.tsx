@@ -10,7 +10,7 @@ import { buildActivityWeeks } from '@/domain/flashcards/buildActivityWeeks';
 import { formatCount } from '@/domain/text/formatCount';
 import { type FlashcardStatus } from '@/hooks/useFlashcards';
 
-import { StartStreakRow } from '../shared/StartStreakRow';
+import { StartStreakRow } from '../common/StartStreakRow';
 
 const WEEK_COUNT = 22;
 const CELL_SIZE = 11;

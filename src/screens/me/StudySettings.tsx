@@ -8,8 +8,8 @@ import { FIRM_CATEGORY_LABELS } from '@/domain/firms/firm';
 import { usePreferences, useUpdatePreferences } from '@/hooks/useSettings';
 import { useRootNavigation } from '@/navigation/routes';
 
+import { DailyGoalPicker } from '../common/DailyGoalPicker';
 import { PremiumRow } from '../premium/PremiumRow';
-import { DailyGoalPicker } from '../shared/DailyGoalPicker';
 
 export function StudySettings(): ReactElement | null {
   const navigation = useRootNavigation();

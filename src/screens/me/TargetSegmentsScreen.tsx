@@ -3,8 +3,8 @@ import { type ReactElement } from 'react';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { usePreferences, useUpdatePreferences } from '@/hooks/useSettings';
 
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { SegmentPicker } from '../shared/SegmentPicker';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { SegmentPicker } from '../common/SegmentPicker';
 
 export function TargetSegmentsScreen(): ReactElement | null {
   const preferences = usePreferences();

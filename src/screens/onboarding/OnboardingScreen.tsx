@@ -12,8 +12,8 @@ import { DEFAULT_PREFERENCES } from '@/domain/settings/preferences';
 import { useCompleteOnboarding } from '@/hooks/useSettings';
 import { spacing } from '@/theme/spacing';
 
-import { DailyGoalPicker } from '../shared/DailyGoalPicker';
-import { SegmentPicker } from '../shared/SegmentPicker';
+import { DailyGoalPicker } from '../common/DailyGoalPicker';
+import { SegmentPicker } from '../common/SegmentPicker';
 
 export function OnboardingScreen(): ReactElement {
   const completeOnboarding = useCompleteOnboarding();

@@ -4,9 +4,9 @@ import { useDeleteEntry, useEntrySnapshot, useUpdateEntry } from '@/hooks/usePip
 import { type ScreenProps } from '@/navigation/routes';
 
 import { EntryForm } from './EntryForm';
+import { FormTextField } from '../common/FormTextField';
+import { RecordFallback } from '../common/RecordFallback';
 import { FirmHeading } from '../firms/FirmHeading';
-import { FormTextField } from '../shared/FormTextField';
-import { RecordFallback } from '../shared/RecordFallback';
 
 export function EditEntryScreen({ route }: ScreenProps<'EditEntry'>): ReactElement {
   const entry = useEntrySnapshot(route.params.entryId);

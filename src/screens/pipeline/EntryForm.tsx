@@ -8,10 +8,10 @@ import { createEntryFormSchema, type PipelineEntryValues } from '@/domain/pipeli
 
 import { ClosedEntryBanner } from './ClosedEntryBanner';
 import { STAGE_OPTIONS } from './useStageSheet';
-import { FollowUpField } from '../shared/FollowUpField';
-import { FormNoteField } from '../shared/FormNoteField';
-import { FormScreen, type RecordFormProps } from '../shared/FormScreen';
-import { OptionField } from '../shared/OptionField';
+import { FollowUpField } from '../common/FollowUpField';
+import { FormNoteField } from '../common/FormNoteField';
+import { FormScreen, type RecordFormProps } from '../common/FormScreen';
+import { OptionField } from '../common/OptionField';
 
 interface EntryFormProps<Output> extends RecordFormProps<PipelineEntryValues, Output> {
   renderFirmField: (form: UseFormReturn<PipelineEntryValues>) => ReactElement;

@@ -17,12 +17,12 @@ import { EntryLinks } from './EntryLinks';
 import { EntryNotes } from './EntryNotes';
 import { StageProgress } from './StageProgress';
 import { FollowUpBanner } from '../agenda/FollowUpBanner';
+import { RecordFallback } from '../common/RecordFallback';
+import { RecordHeader } from '../common/RecordHeader';
+import { RemindersBanner } from '../common/RemindersBanner';
 import { EmployerContacts } from '../contacts/EmployerContacts';
 import { EntryEvents } from '../events/EntryEvents';
 import { FirmHeading } from '../firms/FirmHeading';
-import { RecordFallback } from '../shared/RecordFallback';
-import { RecordHeader } from '../shared/RecordHeader';
-import { RemindersBanner } from '../shared/RemindersBanner';
 
 export function EntryScreen({ route, navigation }: ScreenProps<'Entry'>): ReactElement {
   const { entryId } = route.params;

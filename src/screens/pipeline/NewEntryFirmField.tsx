@@ -8,7 +8,7 @@ import { type PipelineEntryValues } from '@/domain/pipeline/pipelineEntry';
 import { useFirmOptions } from '@/hooks/useEmployerOptions';
 import { useTrackedFirmIds } from '@/hooks/usePipeline';
 
-import { FirmField } from '../shared/FirmField';
+import { FirmField } from '../common/FirmField';
 
 export function NewEntryFirmField({
   form,

@@ -19,7 +19,7 @@ import { useRootNavigation } from '@/navigation/routes';
 
 import { KanbanBoard } from './KanbanBoard';
 import { PipelineList } from './PipelineList';
-import { TabScrollScreen } from '../shared/TabScrollScreen';
+import { TabScrollScreen } from '../common/TabScrollScreen';
 
 const VIEW_OPTIONS = toOptions(['list', 'kanban'], { list: 'List', kanban: 'Kanban' });
 

@@ -6,13 +6,13 @@ import { useCurrentTime } from '@/contexts/ClockContext';
 import { formatLongDate } from '@/domain/dates/formatDate';
 
 import { CasesTile } from '../cases/CasesTile';
+import { TabScrollScreen } from '../common/TabScrollScreen';
 import { DealsSection } from '../deals/DealsSection';
 import { DailyGoalCard } from '../flashcards/DailyGoalCard';
 import { FlashcardsTile } from '../flashcards/FlashcardsTile';
 import { PaperLbosTile } from '../lbo/PaperLbosTile';
 import { QuestionsTile } from '../questions/QuestionsTile';
 import { ReadinessSection } from '../readiness/ReadinessSection';
-import { TabScrollScreen } from '../shared/TabScrollScreen';
 
 export function PracticeScreen(): ReactElement {
   const now = useCurrentTime();

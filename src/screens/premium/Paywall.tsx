@@ -15,7 +15,7 @@ import { spacing } from '@/theme/spacing';
 
 import { PlanPicker } from './PlanPicker';
 import { PremiumBenefits } from './PremiumBenefits';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 const NOTICE_BANNERS: Record<PaywallNotice, BannerProps> = {
   pending: {

@@ -11,10 +11,10 @@ import { BookmarkButton } from './BookmarkButton';
 import { MockProgress } from './MockProgress';
 import { MockStep } from './MockStep';
 import { MockSummary } from './MockSummary';
+import { RecordFallback } from '../common/RecordFallback';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { Paywall } from '../premium/Paywall';
-import { RecordFallback } from '../shared/RecordFallback';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { useLeaveConfirmation } from '../shared/useLeaveConfirmation';
 
 function MockInterview({
   title,

@@ -17,7 +17,7 @@ import { type ScreenProps } from '@/navigation/routes';
 
 import { CategoryPicker } from './CategoryPicker';
 import { useStartInterview } from './useStartInterview';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 export function MockSetupScreen({ navigation, route }: ScreenProps<'MockSetup'>): ReactElement {
   const canAccess = useCanAccess();

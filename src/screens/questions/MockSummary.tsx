@@ -17,7 +17,7 @@ import { useRootNavigation } from '@/navigation/routes';
 import { CategoryRatingsRow } from './CategoryRatingsRow';
 import { MockAnswerCard } from './MockAnswerCard';
 import { useStartInterview } from './useStartInterview';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 interface MockSummaryProps {
   title: string;

@@ -15,8 +15,8 @@ import { BookmarkButton } from './BookmarkButton';
 import { QuestionAnswer } from './QuestionAnswer';
 import { QuestionPrompt } from './QuestionPrompt';
 import { RatingButtons } from './RatingButtons';
-import { AutosavedNoteField } from '../shared/AutosavedNoteField';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { AutosavedNoteField } from '../common/AutosavedNoteField';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 interface QuestionDetailProps {
   question: Question;

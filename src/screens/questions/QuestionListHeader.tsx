@@ -22,7 +22,7 @@ import {
 import { formatCount } from '@/domain/text/formatCount';
 
 import { STATUS_FILTER_ICONS } from './statusFilterIcons';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 const TRACK_OPTIONS = toOptions(TRACKS, TRACK_LABELS);
 const STATUS_OPTIONS = toOptions(STATUS_FILTERS, STATUS_FILTER_LABELS).map((option) => ({

@@ -8,8 +8,8 @@ import { useQuestionStatuses } from '@/hooks/useQuestions';
 import { type ScreenProps } from '@/navigation/routes';
 
 import { QuestionDetail } from './QuestionDetail';
+import { RecordFallback } from '../common/RecordFallback';
 import { AccessGate } from '../premium/AccessGate';
-import { RecordFallback } from '../shared/RecordFallback';
 
 export function QuestionScreen({
   navigation,

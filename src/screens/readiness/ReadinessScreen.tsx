@@ -10,7 +10,7 @@ import { CategoryScores } from './CategoryScores';
 import { LboTrend } from './LboTrend';
 import { RatingInvitation } from './RatingInvitation';
 import { useDrillAction } from './useDrillAction';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 export function ReadinessScreen(): ReactElement | null {
   const readiness = useReadiness();

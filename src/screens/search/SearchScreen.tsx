@@ -4,7 +4,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { SearchField } from '@/components/SearchField';
 
 import { SearchResults } from './SearchResults';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 export function SearchScreen(): ReactElement {
   const [query, setQuery] = useState('');
