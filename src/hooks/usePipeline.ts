@@ -48,7 +48,7 @@ export function useEntrySnapshot(id: string): PipelineEntry | null | undefined {
 /** A custom name that is exactly a directory firm's name or alias is linked to that firm. */
 export function useAddEntry(): Mutation<PipelineEntryValues, string> {
   const firms = useContent('firms');
-  return useDatabaseMutation(['pipeline'], (context, values) => {
+  return useDatabaseMutation(['pipeline', 'contacts'], (context, values) => {
     const firm = values.firmId === null ? createFirmMatcher(firms)(values.firmName) : null;
     return addPipelineEntry(
       context,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildContact, buildEvent, buildPipelineEntry } from '@tests/support/builders';
-import { enterText, pressButton } from '@tests/support/interactions';
+import { enterText, pressButton, pressTab } from '@tests/support/interactions';
 import { renderApp } from '@tests/support/renderApp';
 
 const path = 'pipeline/firm-kkr';
@@ -44,6 +44,19 @@ it('selects a contact that is created from the event form', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('checkbox', { name: 'Pat Placeholder' })).toBeChecked();
+});
+
+it('links back from a contact who was viewed before the custom firm was added', async () => {
+  await renderApp({ path: 'contacts/sam', contacts: [buildContact({ company: 'Example Ridge' })] });
+  await pressButton('Back');
+  await pressTab('Pipeline');
+
+  await pressButton('Add firm');
+  await enterText('Firm', 'Example Ridge');
+  await pressButton('Save');
+  await pressButton(/^Sam Sample/);
+
+  expect(screen.getByRole('button', { name: 'Example Ridge, Target · 0/7' })).toBeOnTheScreen();
 });
 
 it('closes every screen of an entry that is deleted', async () => {
