@@ -13,11 +13,8 @@ import { CONTACT_NAME_ORDER } from './contactRepository';
 import { listOutreach } from './outreachRepository';
 import { contactTable as contacts, outreachTable as outreach } from '../schema/contactTables';
 
-/** Lists contacts by name. A negative `limit` lists them all. */
-export async function listContactSummaries(
-  { orm }: ReadContext,
-  limit = -1,
-): Promise<ContactSummary[]> {
+/** Lists contacts by name. */
+export async function listContactSummaries({ orm }: ReadContext): Promise<ContactSummary[]> {
   const lastOutreachDate = orm
     .select({ date: max(outreach.date) })
     .from(outreach)
@@ -35,8 +32,7 @@ export async function listContactSummaries(
     })
     .from(contacts)
     .where(isLive(contacts))
-    .orderBy(CONTACT_NAME_ORDER)
-    .limit(limit);
+    .orderBy(CONTACT_NAME_ORDER);
 }
 
 /** Lists the firms at which the candidate has contacts, the one with the most first. */
